@@ -1,0 +1,102 @@
+import { isOpen, validateSegment } from './segments.js';
+import { createEndWrite, getEndQuestion } from './timerEnd.js';
+import { createStop, createUpsert, planWrites } from './writePlan.js';
+
+export const UNDO_WINDOW_MS = 10_000;
+
+/** Returns the open segment that started last. Two are open only while two phones disagree. */
+export function findRunningSegment(segments) {
+  return segments.filter(isOpen).sort((a, b) => b.startAt - a.startAt)[0] ?? null;
+}
+
+/**
+ * Plans the stop of the running timer.
+ * @param {import('./writePlan.js').Timesheet} timesheet
+ * @param {object} [action]
+ * @param {object} [action.realEnd] The answer to an earlier `question`; see `createEndWrite`.
+ * @returns A plan, or `{ question }` if the user must first say when the timer really ended.
+ */
+export function planStop(timesheet, { realEnd } = {}) {
+  const { segments, now } = timesheet;
+  const running = findRunningSegment(segments);
+  if (!running) {
+    return { writes: [] };
+  }
+  if (!realEnd) {
+    const question = getEndQuestion(running, now);
+    // Not validated against other segments: a stop only shrinks, and must always be possible.
+    return question ? { question } : { writes: [createStop({ ...running, endAt: now })] };
+  }
+  const write = createEndWrite(running, realEnd, now);
+  const neighbours = write.stop ? [] : segments;
+  const violation = write.op === 'upsert' && validateSegment(write.segment, neighbours, now);
+  return violation || { writes: [write] };
+}
+
+function getStartQuestion(running, order, today) {
+  if (running?.workOrderId === order.id) {
+    return null;
+  }
+  if (running) {
+    return 'switch_order';
+  }
+  return order.date > today ? 'future_order' : null;
+}
+
+/**
+ * Plans a start or a switch. A switch closes and opens at one shared instant.
+ * @param {import('./writePlan.js').Timesheet} timesheet
+ * @param {object} action `{ order, type, today }`, and the answers `isConfirmed` and `realEnd`.
+ * @returns A plan, or `{ question }`: `switch_order`, `future_order`, or one of `planStop`.
+ */
+export function planStart(timesheet, { order, type, today, isConfirmed, realEnd }) {
+  const running = findRunningSegment(timesheet.segments);
+  if (running?.workOrderId === order.id && running.type === type) {
+    return { writes: [] };
+  }
+  const question = isConfirmed ? null : getStartQuestion(running, order, today);
+  if (question) {
+    return { question };
+  }
+  const stopPlan = planStop(timesheet, { realEnd });
+  if (!stopPlan.writes) {
+    return stopPlan;
+  }
+  // The last end lies ahead of `now` after the clock was set back, or another phone's runs fast.
+  const startAt = Math.max(timesheet.now, ...timesheet.segments.map(({ endAt }) => endAt ?? 0));
+  const segment = {
+    id: timesheet.createId(),
+    workOrderId: order.id,
+    type,
+    startAt,
+    endAt: null,
+    source: 'timer',
+  };
+  return planWrites(timesheet, [...stopPlan.writes, createUpsert(segment)]);
+}
+
+/**
+ * Plans moving the start of the running timer. The end of a touching previous segment moves along,
+ * unless its order is read-only or nothing would remain of it: that is an `overlap`.
+ */
+export function planStartChange(timesheet, startAt) {
+  const { segments, editableOrderIds, now } = timesheet;
+  const running = findRunningSegment(segments);
+  if (!running || startAt === running.startAt) {
+    return { writes: [] };
+  }
+  if (startAt > now) {
+    return { reason: 'in_future' };
+  }
+  const runningWrite = createUpsert({ ...running, startAt });
+  const previous = segments.find(({ endAt }) => endAt === running.startAt);
+  if (!previous || !editableOrderIds.has(previous.workOrderId) || startAt <= previous.startAt) {
+    return planWrites(timesheet, [runningWrite]);
+  }
+  const previousWrite = createUpsert({ ...previous, endAt: startAt });
+  const isEarlier = startAt < running.startAt;
+  return planWrites(
+    timesheet,
+    isEarlier ? [previousWrite, runningWrite] : [runningWrite, previousWrite],
+  );
+}

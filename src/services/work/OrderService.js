@@ -1,0 +1,91 @@
+import { applyWrite, isFinished, planStop, validateAmount } from '@sifon/rules';
+import checkFinish from './finishCheck.js';
+import { enqueueWrites, getTimesheet, toOutboxWrite } from './outbox.js';
+
+const isSamePayment = (a, b) =>
+  a.amountCents === b.amountCents && a.method === b.method && a.note === b.note;
+
+function planPayment(context, { orderId, amountCents, method, note }) {
+  const { records, view, user, createId } = context;
+  const order = view.orders[orderId];
+  // A withdrawn order still takes the money that was collected for it.
+  if (!order || isFinished(order)) {
+    return { reason: order ? 'order_finished' : 'order_changed' };
+  }
+  if (order.payment && order.payment.recordedBy !== user.id) {
+    return { reason: 'payment_exists' };
+  }
+  const payload = { workOrderId: orderId, amountCents, method, note: note?.trim() || null };
+  if (order.payment && isSamePayment(order.payment, payload)) {
+    return {};
+  }
+  const refusedPayment = records.notices.find(
+    (notice) => notice.entity === 'payment' && notice.workOrderId === orderId,
+  );
+  const recordId = order.payment?.id ?? refusedPayment?.recordId ?? createId();
+  const write = { entity: 'payment', recordId, workOrderId: orderId, op: 'upsert', payload };
+  return validateAmount(amountCents) ?? enqueueWrites(context, [write]);
+}
+
+function planFinish(context, { orderId, remark = '', stopTimer, realEnd }) {
+  const { view, now } = context;
+  const order = view.orders[orderId];
+  if (!order?.isListed) {
+    return { reason: 'order_changed' };
+  }
+  if (isFinished(order)) {
+    return {};
+  }
+  const isStopping = stopTimer && view.running?.workOrderId === orderId;
+  const stopPlan = isStopping ? planStop(getTimesheet(context), { realEnd }) : { writes: [] };
+  if (!stopPlan.writes) {
+    return stopPlan;
+  }
+  const [stop] = stopPlan.writes;
+  const stopWrites = stopPlan.writes.map(toOutboxWrite);
+  const timeSegments = stop ? applyWrite(order.timeSegments, stop, now) : order.timeSegments;
+  const [blocker] = checkFinish({ ...order, timeSegments }, context).blockers;
+  if (blocker) {
+    // The stop counts even if something else still blocks the finish.
+    return { ...(stop && enqueueWrites(context, stopWrites)), reason: blocker.reason };
+  }
+  const payload = { closingRemark: remark.trim() || null };
+  const write = {
+    entity: 'finish',
+    recordId: orderId,
+    workOrderId: orderId,
+    op: 'upsert',
+    payload,
+  };
+  return enqueueWrites(context, [...stopWrites, write]);
+}
+
+/** Payments and finishing. Actions resolve like those of `TimeService`. */
+export default class OrderService {
+  #store;
+  #sync;
+
+  constructor(store, sync) {
+    this.#store = store;
+    this.#sync = sync;
+  }
+
+  /** @param {object} payment `{ orderId, amountCents, method, note }`. */
+  savePayment(payment) {
+    return this.#store.update((context) => planPayment(context, payment));
+  }
+
+  /** @param {object} finish `{ orderId, remark }`; `stopTimer` and `realEnd` stop the timer first. */
+  finishOrder(finish) {
+    const isOnline = this.#sync.state.getState().status === 'online';
+    return this.#store.update((context) => planFinish({ ...context, isOnline }, finish));
+  }
+
+  /** Keeps the closing remark until the server has stored the finish. */
+  saveRemarkDraft(orderId, remark) {
+    return this.#store.update(({ records }) => {
+      const otherDrafts = records.drafts.filter(({ id }) => id !== orderId);
+      return { records: { ...records, drafts: [...otherDrafts, { id: orderId, remark }] } };
+    });
+  }
+}

@@ -1,0 +1,45 @@
+import { getFinishBlockers, shiftDate, STILL_OPEN_DAYS } from '@sifon/rules';
+import { isRefusedRunningTimer } from './notices.js';
+
+const compareOrders = (a, b) =>
+  a.date === b.date ? a.sequence - b.sequence : Date.parse(a.date) - Date.parse(b.date);
+
+/** Lists the orders of one day, by sequence. */
+export function selectDayOrders({ view }, date) {
+  return Object.values(view.orders)
+    .filter((order) => order.date === date && order.isListed)
+    .sort(compareOrders);
+}
+
+/** Lists past orders that the user started and did not finish, or that still wait to sync. */
+export function selectStillOpenOrders({ view }, today, userId) {
+  const oldestDate = shiftDate(today, -STILL_OPEN_DAYS);
+  const isStillOpen = (order) =>
+    order.date >= oldestDate &&
+    order.status === 'in_progress' &&
+    order.timeSegments.some((segment) => segment.userId === userId);
+  return Object.values(view.orders)
+    .filter((order) => order.date < today && order.isListed)
+    .filter((order) => order.isPending || isStillOpen(order))
+    .sort(compareOrders);
+}
+
+/** Lists the notices to show: all of them, or those of `orderId`. */
+export function selectNotices({ records }, orderId) {
+  return records.notices.filter(
+    (notice) => !isRefusedRunningTimer(notice) && (!orderId || notice.workOrderId === orderId),
+  );
+}
+
+/**
+ * For a finish that a timer blocked: the names of those whose timer runs on the order, or null
+ * until a fetch has followed the refusal.
+ */
+export function selectBlockingUserNames({ records, view }, notice) {
+  const order = view.orders[notice.workOrderId];
+  const isStale = records.acknowledgements.some(({ id }) => id === notice.id);
+  if (notice.reason !== 'timer_running' || !order || isStale) {
+    return null;
+  }
+  return getFinishBlockers(order, order.date).flatMap(({ segment }) => segment?.userName ?? []);
+}
