@@ -1,0 +1,10 @@
+export { AccessToken } from './AccessToken.js';
+export { Account } from './Account.js';
+export { Credential } from './Credential.js';
+export { Payment } from './Payment.js';
+export { RefusedWrite } from './RefusedWrite.js';
+export { Session } from './Session.js';
+export { StoredResponse } from './StoredResponse.js';
+export { TimeSegment } from './TimeSegment.js';
+export { User } from './User.js';
+export { WorkOrder } from './WorkOrder.js';

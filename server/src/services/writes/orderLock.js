@@ -1,0 +1,32 @@
+import { isFinished } from '@sifon/rules';
+import { ApiError } from '../../ApiError.js';
+
+function getLateReason(order) {
+  if (order.isChangedByOffice) {
+    return 'order_changed';
+  }
+  return isFinished(order) ? 'order_finished' : null;
+}
+
+/**
+ * Locks an order until the transaction ends, and returns its state for the caller.
+ * @param {import('../WriteService.js').WriteContext} context
+ * @returns {Promise<{isClosed: boolean, lateReason: string | null}>} `isClosed`: the order is
+ *   invoiced, or the caller finished it. `lateReason`: why a record stored now is late.
+ * @throws {ApiError} `order_changed` if the caller may not write to the order, or it is unknown.
+ */
+export async function lockOrder({ manager, caller }, workOrderId) {
+  const [order] = await manager.query('SELECT * FROM sifon.lock_work_order($1, $2, $3)', [
+    workOrderId,
+    caller.userId,
+    caller.today,
+  ]);
+  if (!order) {
+    throw new ApiError('order_changed');
+  }
+  const isFinishedByCaller = isFinished(order) && order.finishedBy === caller.userId;
+  return {
+    isClosed: order.status === 'invoiced' || isFinishedByCaller,
+    lateReason: getLateReason(order),
+  };
+}
