@@ -1,4 +1,10 @@
-import { listInstants, shiftDate, toDateString, toTimeString } from './calendar.js';
+import {
+  findNearestInstant,
+  listInstants,
+  shiftDate,
+  toDateString,
+  toTimeString,
+} from './calendar.js';
 import { HOUR_MS, MINUTE_MS } from './constants.js';
 import { findFreeIntervals } from './gaps.js';
 import { isOpen } from './segments.js';
@@ -83,6 +89,14 @@ export function resolveEntry(fields, initialSegment, userSegments) {
   const end = chooseInstant(laterEnds.length > 0 ? laterEnds : ends, initialSegment.endAt);
   const endAt = end === initialSegment.endAt ? end : snapEnd(end, neighbours);
   return { segment: { ...initialSegment, type, startAt, endAt } };
+}
+
+/** Returns the instant that a picked `time` means as the new start of `running`. */
+export function resolveStartTime(running, time, userSegments) {
+  const startAt = findNearestInstant(running.startAt, time);
+  return isSameMinute(startAt, running.startAt)
+    ? running.startAt
+    : snapStart(startAt, userSegments);
 }
 
 /** Suggests a new entry: the latest unrecorded interval, or its last hour if it is long. */

@@ -1,4 +1,4 @@
-import { isOpen, validateSegment } from './segments.js';
+import { findOverlaps, isOpen, validateSegment } from './segments.js';
 import { createEndWrite, getEndQuestion } from './timerEnd.js';
 import { createStop, createUpsert, planWrites } from './writePlan.js';
 
@@ -33,28 +33,30 @@ export function planStop(timesheet, { realEnd } = {}) {
   return violation || { writes: [write] };
 }
 
-function getStartQuestion(running, order, today) {
+function getStartQuestion(running, { order, today, isDateConfirmed, isSwitchConfirmed }) {
   if (running?.workOrderId === order.id) {
     return null;
   }
-  if (running) {
-    return 'switch_order';
+  if (order.date > today && !isDateConfirmed) {
+    return 'future_order';
   }
-  return order.date > today ? 'future_order' : null;
+  return running && !isSwitchConfirmed ? 'switch_order' : null;
 }
 
 /**
  * Plans a start or a switch. A switch closes and opens at one shared instant.
  * @param {import('./writePlan.js').Timesheet} timesheet
- * @param {object} action `{ order, type, today }`, and the answers `isConfirmed` and `realEnd`.
+ * @param {object} action `{ order, type, today }`, and the answers to earlier questions:
+ *   `isDateConfirmed`, `isSwitchConfirmed` and `realEnd`.
  * @returns A plan, or `{ question }`: `switch_order`, `future_order`, or one of `planStop`.
  */
-export function planStart(timesheet, { order, type, today, isConfirmed, realEnd }) {
+export function planStart(timesheet, action) {
+  const { order, type, realEnd } = action;
   const running = findRunningSegment(timesheet.segments);
   if (running?.workOrderId === order.id && running.type === type) {
     return { writes: [] };
   }
-  const question = isConfirmed ? null : getStartQuestion(running, order, today);
+  const question = getStartQuestion(running, action);
   if (question) {
     return { question };
   }
@@ -91,7 +93,9 @@ export function planStartChange(timesheet, startAt) {
   const runningWrite = createUpsert({ ...running, startAt });
   const previous = segments.find(({ endAt }) => endAt === running.startAt);
   if (!previous || !editableOrderIds.has(previous.workOrderId) || startAt <= previous.startAt) {
-    return planWrites(timesheet, [runningWrite]);
+    // The last conflict is the one that bounds the start.
+    const conflict = findOverlaps(runningWrite.segment, segments).at(-1);
+    return conflict ? { reason: 'overlap', conflict } : planWrites(timesheet, [runningWrite]);
   }
   const previousWrite = createUpsert({ ...previous, endAt: startAt });
   const isEarlier = startAt < running.startAt;

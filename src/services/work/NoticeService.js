@@ -29,6 +29,13 @@ export default class NoticeService {
     });
   }
 
+  /** Returns the refused segment for the editor. A timer that never ran gets now as its end. */
+  getSegmentToCorrect({ recordId, payload: { type, startAt, endAt, source } }) {
+    const { view, now } = this.#store.getContext();
+    const openEndAt = view.running?.id === recordId ? null : now;
+    return { id: recordId, type, startAt, endAt: endAt ?? openEndAt, source };
+  }
+
   dismissNotice(noticeId) {
     return this.#store.update(({ records }) => ({
       records: { ...records, notices: records.notices.filter(({ id }) => id !== noticeId) },

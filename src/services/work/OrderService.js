@@ -81,6 +81,11 @@ export default class OrderService {
     return this.#store.update((context) => planFinish({ ...context, isOnline }, finish));
   }
 
+  getRemarkDraft(orderId) {
+    const { drafts } = this.#store.state.getState().records;
+    return drafts.find(({ id }) => id === orderId)?.remark ?? '';
+  }
+
   /** Keeps the closing remark until the server has stored the finish. */
   saveRemarkDraft(orderId, remark) {
     return this.#store.update(({ records }) => {

@@ -39,13 +39,13 @@ export default class TimeService {
     this.#store = store;
   }
 
-  startTimer({ orderId, type, isConfirmed, realEnd }) {
+  startTimer({ orderId, type, ...answers }) {
     return this.#store.update((context) => {
       const order = context.view.orders[orderId];
       if (!order?.isEditable) {
         return { reason: order?.isListed ? 'order_finished' : 'order_changed' };
       }
-      const action = { order, type, today: context.today, isConfirmed, realEnd };
+      const action = { order, type, today: context.today, ...answers };
       return enqueueWithUndo(context, planStart(getTimesheet(context), action), type);
     });
   }

@@ -1,0 +1,6 @@
+import { createContext, useContext } from 'react';
+
+export const ServicesContext = createContext(null);
+
+/** Returns `{ account, clock, language }`. */
+export const useServices = () => useContext(ServicesContext);

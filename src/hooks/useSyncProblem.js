@@ -1,0 +1,22 @@
+import { useTranslation } from 'react-i18next';
+import { getDateContext } from '../helpers/describeTimes.js';
+import { useToday } from './useClock.js';
+import { useSyncedAt, useSyncStatus } from './useWork.js';
+
+/** Returns why the last sync attempt failed, in words, or null if it did not. */
+export default function useSyncProblem() {
+  const { t } = useTranslation();
+  const status = useSyncStatus();
+  const syncedAt = useSyncedAt();
+  const today = useToday();
+
+  if (status === 'storage_error') {
+    return t('sync.storageError');
+  }
+  if (status !== 'offline') {
+    return null;
+  }
+  return syncedAt
+    ? t('sync.offline', { syncedAt, context: getDateContext(syncedAt, today) })
+    : t('sync.neverSynced');
+}

@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+import NoticeCard from '../../../components/organisms/NoticeCard.jsx';
+import { useSession } from '../../../context/SessionContext.js';
+import { useToday } from '../../../hooks/useClock.js';
+import { useBlockingUserNames, useNotices } from '../../../hooks/useNotices.js';
+import useOpenEditor from '../../../hooks/useOpenEditor.js';
+import useRunAction from '../../../hooks/useRunAction.js';
+import { useOrder } from '../../../hooks/useWork.js';
+
+function Notice({ notice }) {
+  const navigation = useNavigation();
+  const { notices } = useSession();
+  const runAction = useRunAction();
+  const today = useToday();
+  const { workOrderId: orderId } = notice;
+  const order = useOrder(orderId);
+  const openEditor = useOpenEditor(orderId);
+  const blockingUserNames = useBlockingUserNames(notice);
+
+  const corrections = {
+    time_segment: () => openEditor(notices.getSegmentToCorrect(notice)),
+    payment: () => navigation.navigate('Payment', { orderId, refusedPayment: notice.payload }),
+    finish: () => navigation.navigate('Finish', { orderId }),
+  };
+
+  return (
+    <NoticeCard
+      notice={notice}
+      blockingUserNames={blockingUserNames}
+      today={today}
+      onCorrect={order?.isEditable ? corrections[notice.entity] : undefined}
+      onResend={() => runAction(notices.resendNotice(notice.id))}
+      onDismiss={() => runAction(notices.dismissNotice(notice.id))}
+    />
+  );
+}
+
+/** All notices, or those of `orderId`. */
+export default function Notices({ orderId }) {
+  return useNotices(orderId).map((notice) => <Notice key={notice.id} notice={notice} />);
+}
