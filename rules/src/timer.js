@@ -80,8 +80,9 @@ export function planStart(timesheet, action) {
 /**
  * Plans moving the start of the running timer. The end of a touching previous segment moves along,
  * unless its order is read-only or nothing would remain of it: that is an `overlap`.
+ * With `isReplacing`, the timer takes the place of all time after `startAt` instead.
  */
-export function planStartChange(timesheet, startAt) {
+export function planStartChange(timesheet, startAt, { isReplacing = false } = {}) {
   const { segments, editableOrderIds, now } = timesheet;
   const running = findRunningSegment(segments);
   if (!running || startAt === running.startAt) {
@@ -91,16 +92,25 @@ export function planStartChange(timesheet, startAt) {
     return { reason: 'in_future' };
   }
   const runningWrite = createUpsert({ ...running, startAt });
-  const previous = segments.find(({ endAt }) => endAt === running.startAt);
-  if (!previous || !editableOrderIds.has(previous.workOrderId) || startAt <= previous.startAt) {
-    // The last conflict is the one that bounds the start.
-    const conflict = findOverlaps(runningWrite.segment, segments).at(-1);
-    return conflict ? { reason: 'overlap', conflict } : planWrites(timesheet, [runningWrite]);
+  const endAtNewStart = (segment) =>
+    segment.startAt < startAt
+      ? createUpsert({ ...segment, endAt: startAt })
+      : createDelete(segment);
+  const sharesBoundary = (segment) =>
+    segment.endAt === running.startAt &&
+    segment.startAt < startAt &&
+    editableOrderIds.has(segment.workOrderId);
+
+  if (startAt > running.startAt) {
+    return planWrites(timesheet, [
+      runningWrite,
+      ...segments.filter(sharesBoundary).map(endAtNewStart),
+    ]);
   }
-  const previousWrite = createUpsert({ ...previous, endAt: startAt });
-  const isEarlier = startAt < running.startAt;
-  return planWrites(
-    timesheet,
-    isEarlier ? [previousWrite, runningWrite] : [runningWrite, previousWrite],
-  );
+  const conflicts = findOverlaps(runningWrite.segment, segments);
+  if (!isReplacing && !conflicts.every(sharesBoundary)) {
+    // The last conflict is the one that bounds the start.
+    return { reason: 'overlap', conflict: conflicts.at(-1) };
+  }
+  return planWrites(timesheet, [...conflicts.map(endAtNewStart), runningWrite]);
 }

@@ -13,6 +13,7 @@ export default function Timeline({ segments, now }) {
   const getEndAt = (segment) => segment.endAt ?? Math.max(now, segment.startAt + 1);
   const [{ startAt }] = segments;
   const endAt = Math.max(...segments.map(getEndAt));
+  const lanes = groupByUser(segments);
   const toPercentage = (durationMs) => `${(100 * durationMs) / (endAt - startAt)}%`;
 
   return (
@@ -22,22 +23,29 @@ export default function Timeline({ segments, now }) {
       aria-label={t('timeLog.timeline', { startAt, endAt })}
       style={styles.lanes}
     >
-      {groupByUser(segments).map((lane) => (
-        <View key={lane.userId} style={[styles.lane, { backgroundColor: colors.mutedContainer }]}>
-          {lane.segments.map((segment) => (
-            <View
-              key={segment.id}
-              style={[
-                styles.block,
-                {
-                  left: toPercentage(segment.startAt - startAt),
-                  width: toPercentage(getEndAt(segment) - segment.startAt),
-                  backgroundColor: colors[segment.type],
-                  borderColor: colors.surface,
-                },
-              ]}
-            />
-          ))}
+      {lanes.map((lane) => (
+        <View key={lane.userId}>
+          {lanes.length > 1 && (
+            <Text variant="caption" color="muted" numberOfLines={1}>
+              {lane.userName}
+            </Text>
+          )}
+          <View style={[styles.lane, { backgroundColor: colors.mutedContainer }]}>
+            {lane.segments.map((segment) => (
+              <View
+                key={segment.id}
+                style={[
+                  styles.block,
+                  {
+                    left: toPercentage(segment.startAt - startAt),
+                    width: toPercentage(getEndAt(segment) - segment.startAt),
+                    backgroundColor: colors[segment.type],
+                    borderColor: colors.surface,
+                  },
+                ]}
+              />
+            ))}
+          </View>
         </View>
       ))}
       <View style={layoutStyles.spreadRow}>

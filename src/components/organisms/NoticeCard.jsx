@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import describeReason from '../../helpers/describeReason.js';
@@ -5,6 +6,7 @@ import { describeSegment } from '../../helpers/describeTimes.js';
 import { formatAmount, joinParts } from '../../helpers/format.js';
 import Text from '../atoms/Text.jsx';
 import Callout from '../molecules/Callout.jsx';
+import ConfirmDialog from '../molecules/ConfirmDialog.jsx';
 
 // The server keeps a copy of the writes that it refuses with these statuses.
 const STATUSES_WITH_OFFICE_COPY = [409, 422];
@@ -44,6 +46,7 @@ export default function NoticeCard({
 }) {
   const translation = useTranslation();
   const { t } = translation;
+  const [isConfirmingDismiss, setIsConfirmingDismiss] = useState(false);
   const customerName = notice.customerName ?? t('order.unknown');
   const dismissAction = { label: t('notice.dismiss'), onPress: onDismiss };
 
@@ -66,7 +69,9 @@ export default function NoticeCard({
       actions={[
         onCorrect && { label: t('notice.correct'), onPress: onCorrect },
         { label: t('notice.resend'), onPress: onResend },
-        dismissAction,
+        hasOfficeCopy
+          ? dismissAction
+          : { ...dismissAction, onPress: () => setIsConfirmingDismiss(true) },
       ]}
     >
       <View>
@@ -77,6 +82,16 @@ export default function NoticeCard({
       <Text variant="caption" color="muted">
         {t(hasOfficeCopy ? 'notice.officeHasCopy' : 'notice.officeHasNoCopy')}
       </Text>
+      {isConfirmingDismiss && (
+        <ConfirmDialog
+          tone="error"
+          title={t('notice.dismissTitle')}
+          message={t('notice.dismissMessage')}
+          confirmLabel={t('notice.dismiss')}
+          onConfirm={onDismiss}
+          onCancel={() => setIsConfirmingDismiss(false)}
+        />
+      )}
     </Callout>
   );
 }

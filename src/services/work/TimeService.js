@@ -64,8 +64,8 @@ export default class TimeService {
     );
   }
 
-  changeTimerStart(startAt) {
-    return this.#applyPlan((timesheet) => planStartChange(timesheet, startAt));
+  changeTimerStart(startAt, options) {
+    return this.#applyPlan((timesheet) => planStartChange(timesheet, startAt, options));
   }
 
   saveEntry(entry, fixKind) {

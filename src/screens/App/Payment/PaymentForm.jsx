@@ -53,7 +53,7 @@ export default function PaymentForm({ order, initialPayment }) {
       footer={<Button mode="contained" label={getSaveLabel(t, form.values)} onPress={handleSave} />}
     >
       <TextField
-        isLarge
+        unit="€"
         autoFocus={!initialPayment}
         inputMode="decimal"
         label={t('payment.amount')}

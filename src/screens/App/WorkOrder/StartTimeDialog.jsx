@@ -23,12 +23,14 @@ export default function StartTimeDialog({ running, onClose }) {
   const [violation, setViolation] = useState(null);
   const earliestStartAt = violation?.conflict?.endAt;
 
-  async function changeStart(startAt) {
-    const result = await runAction(time.changeTimerStart(startAt), { isReasonShownInline: true });
+  async function changeStart(startAt, options) {
+    const result = await runAction(time.changeTimerStart(startAt, options), {
+      isReasonShownInline: true,
+    });
     if (result.isDone) {
       onClose();
     } else if (result.reason) {
-      setViolation(result);
+      setViolation({ ...result, startAt });
     }
   }
 
@@ -50,6 +52,10 @@ export default function StartTimeDialog({ running, onClose }) {
               earliestStartAt < running.startAt && {
                 label: t('entry.fixes.trimStart', { startAt: earliestStartAt }),
                 onPress: () => changeStart(earliestStartAt),
+              },
+              orders[violation.conflict?.workOrderId]?.isEditable && {
+                label: t('startTime.replace', { startAt: violation.startAt }),
+                onPress: () => changeStart(violation.startAt, { isReplacing: true }),
               },
             ]}
           />
