@@ -39,9 +39,13 @@ const paymentSchema = writeSchema.shape({
 
 const finishSchema = writeSchema.shape({ closingRemark: textField.notRequired() });
 
+// No field accepts an object, and yup throws a TypeError on one with a key such as __isYupRef.
+const emptyIfObject = (value) => (value instanceof Object ? {} : value);
+
 function validateInput(schema, input) {
+  const entries = Object.keys(schema.fields).map((name) => [name, emptyIfObject(input[name])]);
   try {
-    return schema.validateSync(input, { strict: true });
+    return schema.validateSync(Object.fromEntries(entries), { strict: true });
   } catch (error) {
     if (ValidationError.isError(error)) {
       throw new ApiError('invalid', { message: error.message, field: error.path });
@@ -60,7 +64,7 @@ export function parseCredentials(body) {
 
 export const parseRefreshToken = (body) => validateInput(refreshTokenSchema, body).refreshToken;
 
-export const parseScheduleDate = ({ date }) => validateInput(scheduleQuerySchema, { date }).date;
+export const parseScheduleDate = (query) => validateInput(scheduleQuerySchema, query).date;
 
 export const parseRecordId = (id) => parseUuid(validateInput(pathSchema, { id }).id);
 
