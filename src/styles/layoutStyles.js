@@ -5,8 +5,6 @@ const layoutStyles = StyleSheet.create({
   fill: { flex: 1 },
   grow: { flexGrow: 1 },
   shrink: { flexShrink: 1 },
-  // Two columns in a wrapping row, or one when large text needs the width.
-  halfWidth: { flexGrow: 1, minWidth: '48%' },
   noShrink: { flexShrink: 0 },
   centered: { alignItems: 'center', justifyContent: 'center' },
   centeredText: { textAlign: 'center' },

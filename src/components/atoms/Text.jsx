@@ -1,17 +1,19 @@
+import { useContext } from 'react';
 import { StyleSheet } from 'react-native';
 import { Text as PaperText, useTheme } from 'react-native-paper';
+import { MaxFontScaleContext } from '../../context/MaxFontScaleContext.js';
 import { FONTS } from '../../core/theme.js';
 
 // Text that is large already grows less with the device's text size, so that figures stay whole.
-const MAX_FONT_SCALES = { display: 1.15, figure: 1.3, title: 1.4, tile: 1.5 };
-const DEFAULT_MAX_FONT_SCALE = 2;
+const MAX_FONT_SCALES = { display: 1.15, figure: 1.3, title: 1.3, tile: 1.3 };
 
 /** `variant` is a key of the styles below, and `color` a key of the theme's colours. */
 export default function Text({ variant = 'body', color = 'text', style, ...props }) {
   const { colors } = useTheme();
+  const maxFontScale = useContext(MaxFontScaleContext);
   return (
     <PaperText
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? DEFAULT_MAX_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? maxFontScale}
       style={[styles.base, styles[variant], { color: colors[color] }, style]}
       {...props}
     />
@@ -19,7 +21,7 @@ export default function Text({ variant = 'body', color = 'text', style, ...props
 }
 
 const styles = StyleSheet.create({
-  base: { flexShrink: 1, fontVariant: ['tabular-nums'] },
+  base: { flexShrink: 1, minWidth: 0, fontVariant: ['tabular-nums'] },
   display: { fontFamily: FONTS.bold, fontSize: 42, lineHeight: 48 },
   figure: { fontFamily: FONTS.bold, fontSize: 26, lineHeight: 32 },
   title: { fontFamily: FONTS.bold, fontSize: 22, lineHeight: 27 },

@@ -29,7 +29,7 @@ export default function DayToggle({ dayOffset, onChange }) {
               isSelected && { backgroundColor: colors.onBar },
             ]}
           >
-            <Text variant="label" color={isSelected ? 'bar' : 'onBar'} maxFontSizeMultiplier={1.5}>
+            <Text variant="label" color={isSelected ? 'bar' : 'onBar'}>
               {t(labelKey)}
             </Text>
           </Touchable>

@@ -1,14 +1,13 @@
 import { PAYMENT_METHODS } from '@sifon/rules';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { PAYMENT_METHOD_ICONS } from '../../core/icons.js';
-import layoutStyles from '../../styles/layoutStyles.js';
+import TwoColumns from '../atoms/TwoColumns.jsx';
 import Tile from './Tile.jsx';
 
 export default function PaymentMethodTiles({ selectedMethod, onSelect }) {
   const { t } = useTranslation();
   return (
-    <View role="radiogroup" aria-label={t('payment.method')} style={layoutStyles.wrappingRow}>
+    <TwoColumns role="radiogroup" aria-label={t('payment.method')}>
       {PAYMENT_METHODS.map((method) => (
         <Tile
           key={method}
@@ -18,9 +17,8 @@ export default function PaymentMethodTiles({ selectedMethod, onSelect }) {
           icon={PAYMENT_METHOD_ICONS[method]}
           isActive={method === selectedMethod}
           onPress={() => onSelect(method)}
-          style={layoutStyles.halfWidth}
         />
       ))}
-    </View>
+    </TwoColumns>
   );
 }

@@ -20,7 +20,7 @@ export default function Toolbar({ title, subtitle, actions, onBack, children }) 
             {title}
           </Text>
           {Boolean(subtitle) && (
-            <Text variant="caption" color="onBarMuted" numberOfLines={2}>
+            <Text variant="caption" color="onBarMuted" numberOfLines={1}>
               {subtitle}
             </Text>
           )}

@@ -1,11 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { formatAddress } from '../../helpers/format.js';
-import layoutStyles from '../../styles/layoutStyles.js';
 import Button from '../atoms/Button.jsx';
 import StatusChip from '../atoms/StatusChip.jsx';
 import Text from '../atoms/Text.jsx';
+import TwoColumns from '../atoms/TwoColumns.jsx';
 import Section from '../molecules/Section.jsx';
+
+// The toolbar may cut off a longer name, so that one is repeated here.
+const MAX_TOOLBAR_NAME_LENGTH = 30;
 
 export default function CustomerSection({ order, onRoute, onCall }) {
   const { t } = useTranslation();
@@ -17,6 +20,9 @@ export default function CustomerSection({ order, onRoute, onCall }) {
       accessory={<StatusChip status={order.status} />}
     >
       <View>
+        {customer.name.length > MAX_TOOLBAR_NAME_LENGTH && (
+          <Text variant="label">{customer.name}</Text>
+        )}
         <Text selectable>{formatAddress(customer)}</Text>
         {Boolean(customer.phone) && (
           <Text selectable color="muted">
@@ -24,20 +30,10 @@ export default function CustomerSection({ order, onRoute, onCall }) {
           </Text>
         )}
       </View>
-      <View style={layoutStyles.wrappingRow}>
-        <Button
-          icon="directions"
-          label={t('order.route')}
-          onPress={onRoute}
-          style={layoutStyles.halfWidth}
-        />
-        <Button
-          icon="phone"
-          label={t('order.call')}
-          onPress={onCall}
-          style={layoutStyles.halfWidth}
-        />
-      </View>
+      <TwoColumns>
+        <Button icon="directions" label={t('order.route')} onPress={onRoute} />
+        <Button icon="phone" label={t('order.call')} onPress={onCall} />
+      </TwoColumns>
     </Section>
   );
 }

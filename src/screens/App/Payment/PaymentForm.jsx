@@ -1,6 +1,7 @@
 import { parseAmount } from '@sifon/rules';
 import { useFormik } from 'formik';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import Button from '../../../components/atoms/Button.jsx';
 import ErrorText from '../../../components/atoms/ErrorText.jsx';
 import TextField from '../../../components/atoms/TextField.jsx';
@@ -40,6 +41,8 @@ export default function PaymentForm({ order, initialPayment }) {
   const leaveGuard = useLeaveGuard(form.dirty);
 
   async function handleSave() {
+    // On a small phone the keyboard would hide an error below the amount.
+    Keyboard.dismiss();
     const result = await form.submitForm();
     if (result?.isDone) {
       leaveGuard.leaveAfterSave();

@@ -1,4 +1,4 @@
-import { useCallback } from 'react';
+import { useCallback, useRef } from 'react';
 import { FlatList, RefreshControl, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import OrderCard from '../../../components/organisms/OrderCard.jsx';
@@ -13,6 +13,7 @@ const ROWS_PER_SCREEN = 6;
 
 export default function OrderList({ date, isToday, isRefreshing, onRefresh, onOpenOrder }) {
   const { colors } = useTheme();
+  const list = useRef(null);
   const orders = useDayOrders(date);
   const renderOrder = useCallback(
     ({ item }) => <OrderCard order={item} onOpen={onOpenOrder} />,
@@ -21,6 +22,7 @@ export default function OrderList({ date, isToday, isRefreshing, onRefresh, onOp
 
   return (
     <FlatList
+      ref={list}
       data={orders}
       renderItem={renderOrder}
       initialNumToRender={ROWS_PER_SCREEN}
@@ -31,7 +33,7 @@ export default function OrderList({ date, isToday, isRefreshing, onRefresh, onOp
       }
       ListHeaderComponent={
         <View style={layoutStyles.column}>
-          <Notices />
+          <Notices onNewNotice={() => list.current.scrollToOffset({ offset: 0 })} />
           {isToday && <TodayTotals today={date} />}
           {isToday && <StillOpenStrip today={date} onOpenOrder={onOpenOrder} />}
         </View>

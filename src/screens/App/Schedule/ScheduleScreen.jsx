@@ -61,6 +61,7 @@ export default function ScheduleScreen({ navigation }) {
         dayOffset={dayOffset}
         onChange={(offset) => setSelectedDate(shiftDate(today, offset))}
       />
+      <SyncBanner />
     </Toolbar>
   );
   const panel = nextOrder && (
@@ -72,7 +73,6 @@ export default function ScheduleScreen({ navigation }) {
 
   return (
     <ScreenFrame toolbar={toolbar} panel={panel}>
-      <SyncBanner />
       <OrderList
         key={date}
         date={date}

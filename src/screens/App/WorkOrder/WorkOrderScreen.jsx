@@ -1,4 +1,5 @@
 import { getMinutes, isFinished } from '@sifon/rules';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import Callout from '../../../components/molecules/Callout.jsx';
 import LinkRow from '../../../components/molecules/LinkRow.jsx';
@@ -23,6 +24,7 @@ export default function WorkOrderScreen({ order, navigation }) {
   const { user } = useSession();
   const running = useRunningSegment();
   const now = useMinuteClock(running);
+  const scrollRef = useRef(null);
   const contact = useContactActions(order.customer);
 
   const isRunningHere = running?.workOrderId === order.id;
@@ -41,9 +43,10 @@ export default function WorkOrderScreen({ order, navigation }) {
           <OrderTimer orderId={order.id} running={isRunningHere ? running : null} />
         )
       }
+      scrollRef={scrollRef}
       isTimerInPanel={order.isEditable && isRunningHere}
     >
-      <Notices orderId={order.id} />
+      <Notices orderId={order.id} onNewNotice={() => scrollRef.current.scrollTo({ y: 0 })} />
       {isFinished(order) && <FinishedSummary order={order} userId={user.id} now={now} />}
       {!isFinished(order) && !order.isListed && (
         <Callout tone="primary" message={t('order.notScheduled')} />

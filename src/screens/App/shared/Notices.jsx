@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useEffect, useRef } from 'react';
 import NoticeCard from '../../../components/organisms/NoticeCard.jsx';
 import { useSession } from '../../../context/SessionContext.js';
 import { useToday } from '../../../hooks/useClock.js';
@@ -35,7 +36,17 @@ function Notice({ notice }) {
   );
 }
 
-/** All notices, or those of `orderId`. */
-export default function Notices({ orderId }) {
-  return useNotices(orderId).map((notice) => <Notice key={notice.id} notice={notice} />);
+/** All notices, or those of `orderId`. `onNewNotice` lets the screen scroll them into view. */
+export default function Notices({ orderId, onNewNotice }) {
+  const notices = useNotices(orderId);
+  const previousCount = useRef(notices.length);
+
+  useEffect(() => {
+    if (notices.length > previousCount.current) {
+      onNewNotice();
+    }
+    previousCount.current = notices.length;
+  });
+
+  return notices.map((notice) => <Notice key={notice.id} notice={notice} />);
 }

@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import FixedArea from '../../../components/atoms/FixedArea.jsx';
 import TapGuard from '../../../components/atoms/TapGuard.jsx';
 import { useRunningSegment } from '../../../hooks/useWork.js';
 import layoutStyles from '../../../styles/layoutStyles.js';
@@ -27,13 +28,15 @@ export default function ScreenFrame({ toolbar, footer, panel, isTimerInPanel, ch
   return (
     <TapGuard resetKey={isFocused} style={layoutStyles.fill}>
       <KeyboardAvoidingView behavior="padding" style={layoutStyles.fill}>
-        {toolbar}
+        <FixedArea>{toolbar}</FixedArea>
         {children}
-        {isFocused && <UndoOffer />}
-        {footer && <View style={layoutStyles.screenFooter}>{footer}</View>}
-        {panel}
+        <FixedArea>
+          {isFocused && <UndoOffer />}
+          {footer && <View style={layoutStyles.screenFooter}>{footer}</View>}
+          {panel}
+        </FixedArea>
       </KeyboardAvoidingView>
-      {hasTimerBar && <RunningTimer running={running} />}
+      <FixedArea>{hasTimerBar && <RunningTimer running={running} />}</FixedArea>
       <View style={{ height: insets.bottom, backgroundColor: insetColor }} />
     </TapGuard>
   );
