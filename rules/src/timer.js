@@ -1,6 +1,6 @@
 import { findOverlaps, isOpen, validateSegment } from './segments.js';
 import { createEndWrite, getEndQuestion } from './timerEnd.js';
-import { createStop, createUpsert, planWrites } from './writePlan.js';
+import { createDelete, createStop, createUpsert, planWrites } from './writePlan.js';
 
 export const UNDO_WINDOW_MS = 10_000;
 
