@@ -37,3 +37,7 @@ export function mergeRemarks(storedRemark, newRemark) {
   const isRepeat = `\n${storedRemark}\n`.includes(`\n${addition}\n`);
   return isRepeat ? storedRemark : `${storedRemark}\n${addition}`;
 }
+
+/** True if `order` is finished, not yet invoiced, and lacks `remark`. */
+export const canAppendRemark = (order, remark) =>
+  order.status === 'finished' && mergeRemarks(order.closingRemark, remark) !== order.closingRemark;

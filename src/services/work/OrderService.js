@@ -1,30 +1,39 @@
-import { applyWrite, isFinished, planStop, validateAmount } from '@sifon/rules';
+import { applyWrite, canAppendRemark, isFinished, planStop, validateAmount } from '@sifon/rules';
 import checkFinish from './finishCheck.js';
 import { enqueueWrites, getTimesheet, toOutboxWrite } from './outbox.js';
 
 const isSamePayment = (a, b) =>
   a.amountCents === b.amountCents && a.method === b.method && a.note === b.note;
 
-function planPayment(context, { orderId, amountCents, method, note }) {
+function planPayment(context, { orderId, amountCents, method, note, isForReview }) {
   const { records, view, user, createId } = context;
   const order = view.orders[orderId];
-  // A withdrawn order still takes the money that was collected for it.
-  if (!order || isFinished(order)) {
-    return { reason: order ? 'order_finished' : 'order_changed' };
+  if (!order) {
+    return { reason: 'order_changed' };
   }
-  if (order.payment && order.payment.recordedBy !== user.id) {
+  const ownPayment = order.payment?.recordedBy === user.id ? order.payment : null;
+  // A withdrawn order still takes the money that was collected for it.
+  if (!isForReview && isFinished(order)) {
+    return { reason: 'order_finished' };
+  }
+  if (!isForReview && order.payment && !ownPayment) {
     return { reason: 'payment_exists' };
   }
   const payload = { workOrderId: orderId, amountCents, method, note: note?.trim() || null };
-  if (order.payment && isSamePayment(order.payment, payload)) {
+  if (ownPayment && isSamePayment(ownPayment, payload)) {
     return {};
   }
   const refusedPayment = records.notices.find(
     (notice) => notice.entity === 'payment' && notice.workOrderId === orderId,
   );
-  const recordId = order.payment?.id ?? refusedPayment?.recordId ?? createId();
+  const recordId = ownPayment?.id ?? refusedPayment?.recordId ?? createId();
   const write = { entity: 'payment', recordId, workOrderId: orderId, op: 'upsert', payload };
   return validateAmount(amountCents) ?? enqueueWrites(context, [write]);
+}
+
+function createFinishWrite(orderId, remark) {
+  const payload = { closingRemark: remark.trim() || null };
+  return { entity: 'finish', recordId: orderId, workOrderId: orderId, op: 'upsert', payload };
 }
 
 function planFinish(context, { orderId, remark = '', stopTimer, realEnd }) {
@@ -49,15 +58,7 @@ function planFinish(context, { orderId, remark = '', stopTimer, realEnd }) {
     // The stop counts even if something else still blocks the finish.
     return { ...(stop && enqueueWrites(context, stopWrites)), reason: blocker.reason };
   }
-  const payload = { closingRemark: remark.trim() || null };
-  const write = {
-    entity: 'finish',
-    recordId: orderId,
-    workOrderId: orderId,
-    op: 'upsert',
-    payload,
-  };
-  return enqueueWrites(context, [...stopWrites, write]);
+  return enqueueWrites(context, [...stopWrites, createFinishWrite(orderId, remark)]);
 }
 
 /** Payments and finishing. Actions resolve like those of `TimeService`. */
@@ -70,7 +71,10 @@ export default class OrderService {
     this.#sync = sync;
   }
 
-  /** @param {object} payment `{ orderId, amountCents, method, note }`. */
+  /**
+   * @param {object} payment `{ orderId, amountCents, method, note }`. With `isForReview` it is
+   *   queued even if a colleague finished the order or recorded a payment meanwhile.
+   */
   savePayment(payment) {
     return this.#store.update((context) => planPayment(context, payment));
   }
@@ -79,6 +83,15 @@ export default class OrderService {
   finishOrder(finish) {
     const isOnline = this.#sync.state.getState().status === 'online';
     return this.#store.update((context) => planFinish({ ...context, isOnline }, finish));
+  }
+
+  /** Adds `remark` to an order that a colleague finished while the user was writing it. */
+  appendRemark(orderId, remark) {
+    return this.#store.update((context) =>
+      canAppendRemark(context.view.orders[orderId], remark)
+        ? enqueueWrites(context, [createFinishWrite(orderId, remark)])
+        : {},
+    );
   }
 
   getRemarkDraft(orderId) {

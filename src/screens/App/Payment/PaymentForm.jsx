@@ -5,6 +5,7 @@ import { Keyboard } from 'react-native';
 import Button from '../../../components/atoms/Button.jsx';
 import ErrorText from '../../../components/atoms/ErrorText.jsx';
 import TextField from '../../../components/atoms/TextField.jsx';
+import Callout from '../../../components/molecules/Callout.jsx';
 import DiscardChangesDialog from '../../../components/molecules/DiscardChangesDialog.jsx';
 import PaymentMethodTiles from '../../../components/molecules/PaymentMethodTiles.jsx';
 import { useSession } from '../../../context/SessionContext.js';
@@ -22,7 +23,7 @@ function getSaveLabel(t, { amount, method }) {
     : t('payment.save.empty');
 }
 
-export default function PaymentForm({ order, initialPayment }) {
+export default function PaymentForm({ order, initialPayment, isForReview }) {
   const { t } = useTranslation();
   const { orders } = useSession();
   const runAction = useRunAction();
@@ -35,7 +36,15 @@ export default function PaymentForm({ order, initialPayment }) {
     },
     validationSchema: paymentSchema,
     onSubmit: ({ amount, method, note }) =>
-      runAction(orders.savePayment({ orderId: order.id, ...parseAmount(amount), method, note })),
+      runAction(
+        orders.savePayment({
+          orderId: order.id,
+          ...parseAmount(amount),
+          method,
+          note,
+          isForReview,
+        }),
+      ),
   });
   const getFieldError = useFieldError(form);
   const leaveGuard = useLeaveGuard(form.dirty);
@@ -55,6 +64,7 @@ export default function PaymentForm({ order, initialPayment }) {
       subtitle={order.customer.name}
       footer={<Button mode="contained" label={getSaveLabel(t, form.values)} onPress={handleSave} />}
     >
+      {isForReview && <Callout tone="warning" message={t('payment.forReview')} />}
       <TextField
         unit="€"
         autoFocus={!initialPayment}

@@ -1,4 +1,5 @@
 import { isFinished } from '@sifon/rules';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Callout from '../../../components/molecules/Callout.jsx';
 import PaymentSection from '../../../components/organisms/PaymentSection.jsx';
@@ -11,9 +12,18 @@ export default function PaymentScreen({ order, route }) {
   const { user } = useSession();
   const { payment } = order;
   const isColleaguePayment = Boolean(payment) && payment.recordedBy !== user.id;
+  const isReadOnly = isColleaguePayment || isFinished(order);
+  // A form that is open stays open, or money that was just collected would go unrecorded.
+  const [hasForm] = useState(!isReadOnly);
 
-  if (!isColleaguePayment && !isFinished(order)) {
-    return <PaymentForm order={order} initialPayment={route.params.refusedPayment ?? payment} />;
+  if (hasForm) {
+    return (
+      <PaymentForm
+        order={order}
+        initialPayment={route.params.refusedPayment ?? payment}
+        isForReview={isReadOnly || !order.isListed}
+      />
+    );
   }
   return (
     <AppScreen title={t('payment.title')} subtitle={order.customer.name}>
