@@ -33,7 +33,8 @@ export default function createDevice({ apiUrl, secureStore, openUrl, DateTimePic
     DateTimePicker,
     systemClock,
     httpClient: new HttpClient(apiUrl),
-    openDatabase: () => openDatabaseAsync('sifon.db'),
+    // On Android, a shared connection closes once an earlier attempt's handle is garbage collected.
+    openDatabase: () => openDatabaseAsync('sifon.db', { useNewConnection: true }),
     createId: randomUUID,
     copyText: setStringAsync,
     getTimeZone: () => getCalendars()[0].timeZone,
