@@ -3,7 +3,7 @@ import { toDateString, toTimeString } from '@sifon/rules';
 import { parseISO } from 'date-fns/parseISO';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import PickerDialog from './PickerDialog.jsx';
 
@@ -18,6 +18,7 @@ const toValue = (mode, date) => (mode === 'date' ? toDateString(date) : toTimeSt
 const toMaximumDate = (maximumDate) => maximumDate && parseISO(`${maximumDate}T23:59`);
 
 function AndroidPicker({ mode, value, maximumDate, onConfirm, onCancel }) {
+  const { t } = useTranslation();
   const openDialog = useEffectEvent(() =>
     DateTimePickerAndroid.open({
       mode,
@@ -25,6 +26,9 @@ function AndroidPicker({ mode, value, maximumDate, onConfirm, onCancel }) {
       firstDayOfWeek: 1,
       value: toPickerDate(mode, value),
       maximumDate: toMaximumDate(maximumDate),
+      // The dialog's own labels are in the device's language, not the app's.
+      positiveButton: { label: t('actions.confirm') },
+      negativeButton: { label: t('actions.cancel') },
       onValueChange: (_event, date) => onConfirm(toValue(mode, date)),
       onDismiss: onCancel,
       onError: onCancel,
@@ -32,7 +36,11 @@ function AndroidPicker({ mode, value, maximumDate, onConfirm, onCancel }) {
   );
   useEffect(() => {
     openDialog();
-  }, []);
+    return () => {
+      // Rejects when Android has destroyed the activity, and the dialog with it.
+      DateTimePickerAndroid.dismiss(mode).catch(() => {});
+    };
+  }, [mode]);
   return null;
 }
 
@@ -55,6 +63,7 @@ function IosPicker({ mode, title, value, maximumDate, onConfirm, onCancel }) {
         value={date}
         maximumDate={toMaximumDate(maximumDate)}
         onValueChange={(_event, selectedDate) => setDate(selectedDate)}
+        style={styles.wheels}
       />
     </PickerDialog>
   );
@@ -68,3 +77,8 @@ function IosPicker({ mode, title, value, maximumDate, onConfirm, onCancel }) {
 export default function NativeDateTimePicker(props) {
   return Platform.OS === 'android' ? <AndroidPicker {...props} /> : <IosPicker {...props} />;
 }
+
+const styles = StyleSheet.create({
+  // The wheels have a fixed width, which can exceed the dialog's content.
+  wheels: { alignSelf: 'center' },
+});
