@@ -1,6 +1,6 @@
 import { findOverlaps, isOpen, validateSegment } from './segments.js';
 import { createEndWrite, getEndQuestion } from './timerEnd.js';
-import { createDelete, createStop, createUpsert, planWrites } from './writePlan.js';
+import { applyWrite, createDelete, createStop, createUpsert, planWrites } from './writePlan.js';
 
 export const UNDO_WINDOW_MS = 10_000;
 
@@ -74,7 +74,11 @@ export function planStart(timesheet, action) {
     endAt: null,
     source: 'timer',
   };
-  return planWrites(timesheet, [...stopPlan.writes, createUpsert(segment)]);
+  // Only the start is validated: as in `planStop`, an overlap must not prevent the stop.
+  const [stop] = stopPlan.writes;
+  const segments = stop ? applyWrite(timesheet.segments, stop, timesheet.now) : timesheet.segments;
+  const startPlan = planWrites({ ...timesheet, segments }, [createUpsert(segment)]);
+  return startPlan.writes ? { writes: [...stopPlan.writes, ...startPlan.writes] } : startPlan;
 }
 
 /**
