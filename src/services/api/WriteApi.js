@@ -37,7 +37,13 @@ export default class WriteApi {
       return { isStored: true, record: parseInstants(response.body) };
     } catch (error) {
       if (error instanceof ApiError && REFUSAL_STATUSES.includes(error.status)) {
-        return { isStored: error.isStored, reason: error.reason, status: error.status };
+        const { body, reason, status } = error;
+        return {
+          isStored: body.stored === true,
+          record: parseInstants(body.record),
+          reason,
+          status,
+        };
       }
       throw error;
     }

@@ -12,7 +12,7 @@ export class ApiError extends Error {
     super(`HTTP ${status} ${body.reason}: ${body.message}`);
     this.status = status;
     this.reason = body.reason;
-    this.isStored = body.stored === true;
+    this.body = body;
   }
 }
 

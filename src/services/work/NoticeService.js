@@ -1,5 +1,14 @@
 import { validateSegment } from '@sifon/rules';
+import { isOpenSegmentWrite } from './notices.js';
 import { enqueueWrites } from './outbox.js';
+
+// A timer that was stopped after the refusal must not be reopened.
+function getCurrentPayload({ view }, notice) {
+  const stored = view.ownSegments.find(({ id }) => id === notice.recordId);
+  return stored && isOpenSegmentWrite(notice)
+    ? { ...notice.payload, endAt: stored.endAt }
+    : notice.payload;
+}
 
 function validateResend({ view, now }, { entity, op, recordId, payload }) {
   return entity === 'time_segment' && op === 'upsert'
@@ -24,21 +33,31 @@ export default class NoticeService {
       }
       // A payment keeps the time at which it was collected; the order is finished only now.
       const changedAt = notice.entity === 'finish' ? context.now : notice.payload.changedAt;
-      const write = { ...notice, payload: { ...notice.payload, changedAt } };
-      return validateResend(context, notice) ?? enqueueWrites(context, [write]);
+      const write = { ...notice, payload: { ...getCurrentPayload(context, notice), changedAt } };
+      return validateResend(context, write) ?? enqueueWrites(context, [write]);
     });
   }
 
-  /** Returns the refused segment for the editor. A timer that never ran gets now as its end. */
-  getSegmentToCorrect({ recordId, payload: { type, startAt, endAt, source } }) {
-    const { view, now } = this.#store.getContext();
-    const openEndAt = view.running?.id === recordId ? null : now;
-    return { id: recordId, type, startAt, endAt: endAt ?? openEndAt, source };
+  /**
+   * Returns the refused segment for the editor. An open one that is not the running timer ends
+   * where the next segment starts, or else now.
+   */
+  getSegmentToCorrect(notice) {
+    const context = this.#store.getContext();
+    const { view, now } = context;
+    const { type, startAt, endAt, source } = getCurrentPayload(context, notice);
+    const nextSegment = view.ownSegments.find((segment) => segment.startAt > startAt);
+    const openEndAt = view.running?.id === notice.recordId ? null : (nextSegment?.startAt ?? now);
+    return { id: notice.recordId, type, startAt, endAt: endAt ?? openEndAt, source };
   }
 
+  /** Removes the notice. One that holds a running timer is only hidden. */
   dismissNotice(noticeId) {
-    return this.#store.update(({ records }) => ({
-      records: { ...records, notices: records.notices.filter(({ id }) => id !== noticeId) },
-    }));
+    return this.#store.update(({ records }) => {
+      const notices = records.notices
+        .filter((notice) => notice.id !== noticeId || notice.isRunning)
+        .map((notice) => (notice.id === noticeId ? { ...notice, isHidden: true } : notice));
+      return { records: { ...records, notices } };
+    });
   }
 }

@@ -1,6 +1,5 @@
 import { findRunningSegment, isFinished, sortByStart } from '@sifon/rules';
 import isEqual from 'fast-deep-equal';
-import { isRefusedRunningTimer } from './notices.js';
 import { overlayAcknowledgement, overlayWrite } from './overlay.js';
 import { listFetchedOrders } from './snapshot.js';
 
@@ -26,7 +25,9 @@ export default function buildView(records, user, previousView) {
   const { snapshot, acknowledgements, outbox, notices } = records;
   const draft = createDraft(snapshot);
   acknowledgements.forEach((item) => overlayAcknowledgement(draft, item, user));
-  notices.filter(isRefusedRunningTimer).forEach((item) => overlayWrite(draft, item, user, false));
+  notices
+    .filter(({ isRunning }) => isRunning)
+    .forEach((item) => overlayWrite(draft, item, user, false));
   outbox.forEach((item) => overlayWrite(draft, item, user, true));
 
   const segments = sortByStart(draft.segments.values());

@@ -1,23 +1,25 @@
 // A notice is a refused outbox item with its `reason` and `status`, or, with entity `order`,
 // the message that the office withdrew an order. There is at most one per record.
+//
+// `isRunning` marks a timer whose start the server refused. It keeps running on this phone, so that
+// its stop gives the office the whole interval. Only such a notice can be `isHidden`.
 
-const ORDER_STATE_REASONS = ['order_changed', 'order_finished'];
+export const isSameRecord = (a, b) => a.entity === b.entity && a.recordId === b.recordId;
+
+/** True for a write that starts, reopens or edits a running timer. */
+export const isOpenSegmentWrite = ({ entity, op, payload }) =>
+  entity === 'time_segment' && op === 'upsert' && payload.endAt === null;
+
+/** True if `laterWrite` replaces the values of `write`. A stop sets only the end of its timer. */
+export const isSupersededBy = (write, laterWrite) =>
+  isSameRecord(write, laterWrite) && !(laterWrite.payload.stop && isOpenSegmentWrite(write));
 
 /** Returns `notices` without the one about the record of `item`. */
-export const removeNotice = (notices, { entity, recordId }) =>
-  notices.filter((notice) => notice.entity !== entity || notice.recordId !== recordId);
+export const removeNotice = (notices, item) =>
+  notices.filter((notice) => !isSameRecord(notice, item));
 
 export const addNotice = (notices, notice) => [...removeNotice(notices, notice), notice];
 
 export function createOrderNotice({ workOrderId, customerName }) {
   return { id: workOrderId, entity: 'order', recordId: workOrderId, workOrderId, customerName };
-}
-
-/**
- * True for a start that was refused only because of its order. That timer keeps running on the
- * phone, so that its stop gives the office the whole interval.
- */
-export function isRefusedRunningTimer({ entity, op, payload, reason }) {
-  const isStart = entity === 'time_segment' && op === 'upsert' && payload.endAt === null;
-  return isStart && ORDER_STATE_REASONS.includes(reason);
 }

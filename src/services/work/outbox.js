@@ -1,4 +1,4 @@
-import { removeNotice } from './notices.js';
+import { isSupersededBy } from './notices.js';
 
 /** Returns the `Timesheet` that the rules plan on, from a `WorkStore.update` context. */
 export function getTimesheet({ view, now, createId }) {
@@ -15,8 +15,8 @@ export function toOutboxWrite({ op, segment, stop }) {
 }
 
 /**
- * Returns the `WorkStore.update` result that queues `writes`. A write supersedes the notice about
- * its record, and ends the chance to undo the previous tap.
+ * Returns the `WorkStore.update` result that queues `writes`. A write removes the notice that it
+ * supersedes, and ends the chance to undo the previous tap.
  */
 export function enqueueWrites({ records, view, now, createId }, writes) {
   const items = writes.map(({ entity, recordId, workOrderId, customerName, op, payload }) => ({
@@ -35,7 +35,9 @@ export function enqueueWrites({ records, view, now, createId }, writes) {
     records: {
       ...records,
       outbox: [...records.outbox, ...items],
-      notices: items.reduce(removeNotice, records.notices),
+      notices: records.notices.filter(
+        (notice) => !items.some((item) => isSupersededBy(notice, item)),
+      ),
     },
     undo: null,
   };

@@ -1,5 +1,4 @@
 import { getFinishBlockers, shiftDate, STILL_OPEN_DAYS } from '@sifon/rules';
-import { isRefusedRunningTimer } from './notices.js';
 
 const compareOrders = (a, b) =>
   a.date === b.date ? a.sequence - b.sequence : Date.parse(a.date) - Date.parse(b.date);
@@ -27,7 +26,7 @@ export function selectStillOpenOrders({ view }, today, userId) {
 /** Lists the notices to show: all of them, or those of `orderId`. */
 export function selectNotices({ records }, orderId) {
   return records.notices.filter(
-    (notice) => !isRefusedRunningTimer(notice) && (!orderId || notice.workOrderId === orderId),
+    (notice) => !notice.isHidden && (!orderId || notice.workOrderId === orderId),
   );
 }
 
