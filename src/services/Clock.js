@@ -1,4 +1,5 @@
 import { CLOCK_CORRECTION_THRESHOLD_MS, toDateString } from '@sifon/rules';
+import { REQUEST_TIMEOUT_MS } from './api/HttpClient.js';
 
 const DATE_HEADER_RESOLUTION_MS = 1000;
 
@@ -43,13 +44,19 @@ export default class Clock {
    * @param {number} sentAt The system time at which the request was sent.
    */
   async observeServerTime(serverTime, sentAt) {
-    const minOffsetMs = serverTime - this.getSystemTime();
+    const receivedAt = this.getSystemTime();
+    // The app was suspended with the request in flight, so `serverTime` has an unknown age.
+    if (receivedAt - sentAt > REQUEST_TIMEOUT_MS) {
+      return;
+    }
+    const minOffsetMs = serverTime - receivedAt;
     const maxOffsetMs = serverTime + DATE_HEADER_RESOLUTION_MS - sentAt;
     // Keep an offset that is still plausible, or latency would leak into a running timer.
     const isOutdated =
       this.#offsetMs < minOffsetMs - DATE_HEADER_RESOLUTION_MS ||
       this.#offsetMs > maxOffsetMs + DATE_HEADER_RESOLUTION_MS;
-    const offsetMs = Math.abs(minOffsetMs) > CLOCK_CORRECTION_THRESHOLD_MS ? minOffsetMs : 0;
+    const isOverThreshold = Math.max(minOffsetMs, -maxOffsetMs) > CLOCK_CORRECTION_THRESHOLD_MS;
+    const offsetMs = isOverThreshold ? minOffsetMs : 0;
     if (isOutdated && offsetMs !== this.#offsetMs) {
       await this.#saveOffset(offsetMs);
       this.#offsetMs = offsetMs;

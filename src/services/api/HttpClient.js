@@ -1,6 +1,6 @@
 import axios from 'axios';
 
-const REQUEST_TIMEOUT_MS = 15_000;
+export const REQUEST_TIMEOUT_MS = 15_000;
 
 /** The transport to the API. Its one method is the interface that a test double implements. */
 export default class HttpClient {
