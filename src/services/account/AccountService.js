@@ -1,4 +1,5 @@
 import { Mutex } from 'async-mutex';
+import isEqual from 'fast-deep-equal';
 import { createStore } from 'zustand/vanilla';
 import AuthApi from '../api/AuthApi.js';
 import { isRequestError } from '../api/errors.js';
@@ -27,13 +28,18 @@ export default class AccountService {
     this.#tokenStore = new TokenStore(services.device.secureStore);
   }
 
-  async restore(user) {
-    if (user) {
-      await this.#startSession(user);
-    } else {
+  /** Resumes the session of the stored `user`, if there is one. */
+  restore(user) {
+    return this.#mutex.runExclusive(async () => {
+      if (user) {
+        await this.#startSession(user);
+        return;
+      }
       const unsentItemCount = await this.#services.database.read(countOutboxItems);
       this.state.setState({ unsentItemCount });
-    }
+      // An earlier install or an interrupted sign-out may have left tokens.
+      this.#discardTokens();
+    });
   }
 
   /** Resolves with `{ reason }` if the server refused or was unreachable. */
@@ -45,9 +51,7 @@ export default class AccountService {
       try {
         const tokens = await this.#authApi.logIn({ email: email.trim(), password });
         await this.#tokenStore.writeTokens(tokens);
-        await this.#services.database.write((connection) =>
-          writeSetting(connection, 'user', tokens.user),
-        );
+        await this.#writeUser(tokens.user);
         await this.#startSession(tokens.user);
         return {};
       } catch (error) {
@@ -72,13 +76,14 @@ export default class AccountService {
         return countOutboxItems(connection);
       });
       this.state.setState({ session: null, signOutReason, unsentItemCount });
-      await this.#revokeTokens(session.user.id);
+      await this.#discardTokens();
     });
   }
 
-  async #revokeTokens(userId) {
-    const [tokens] = await Promise.all([
-      this.#tokenStore.readTokens(userId),
+  // Never rejects: SQLite already says that nobody is signed in, and the next start tries again.
+  async #discardTokens() {
+    const [{ value: tokens }] = await Promise.allSettled([
+      this.#tokenStore.readTokens(),
       this.#tokenStore.deleteTokens(),
     ]);
     if (tokens) {
@@ -87,12 +92,28 @@ export default class AccountService {
     }
   }
 
+  #writeUser(user) {
+    return this.#services.database.write((connection) => writeSetting(connection, 'user', user));
+  }
+
+  #updateProfile(user) {
+    return this.#mutex.runExclusive(async () => {
+      const { session } = this.state.getState();
+      if (session?.user.id === user.id && !isEqual(session.user, user)) {
+        await this.#writeUser(user);
+        session.store.setUser(user);
+        this.state.setState({ session: { ...session, user } });
+      }
+    });
+  }
+
   async #startSession(user) {
     const client = new AuthorizedClient({
       userId: user.id,
       apiClient: this.#services.apiClient,
       authApi: this.#authApi,
       tokenStore: this.#tokenStore,
+      onRefresh: (refreshedUser) => this.#updateProfile(refreshedUser),
       onAccessLost: (reason) => this.signOut(reason),
     });
     const session = await openSession({ ...this.#services, user, client });

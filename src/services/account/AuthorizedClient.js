@@ -16,7 +16,7 @@ export default class AuthorizedClient {
   #pendingRefresh = null;
   #isClosed = false;
 
-  /** @param {object} options `{ userId, apiClient, authApi, tokenStore, onAccessLost }`. */
+  /** @param {object} options `{ userId, apiClient, authApi, tokenStore, onRefresh, onAccessLost }` */
   constructor(options) {
     this.#options = options;
   }
@@ -63,21 +63,22 @@ export default class AuthorizedClient {
 
   async #loadTokens() {
     const { tokenStore, userId } = this.#options;
-    this.#tokens ??= await tokenStore.readTokens(userId);
-    if (!this.#tokens) {
+    this.#tokens ??= await tokenStore.readTokens();
+    if (this.#tokens?.userId !== userId) {
       throw new SessionExpiredError(`Secure storage has no tokens for userId ${userId}`);
     }
     return this.#tokens;
   }
 
   async #refreshTokens() {
-    const { authApi, tokenStore } = this.#options;
+    const { authApi, tokenStore, onRefresh } = this.#options;
     const tokens = await authApi.refreshTokens(this.#tokens.refreshToken).catch((error) => {
       throw error.reason === 'token_invalid' ? new SessionExpiredError(error.message) : error;
     });
     this.#assertOpen();
-    this.#tokens = tokens;
+    this.#tokens = { ...this.#tokens, ...tokens };
     await tokenStore.writeTokens(tokens);
+    await onRefresh(tokens.user);
   }
 
   #assertOpen() {

@@ -11,11 +11,9 @@ export default class TokenStore {
     this.#secureStore = secureStore;
   }
 
-  /** Resolves with null if the stored tokens are missing or another user's. */
-  async readTokens(userId) {
-    const json = await this.#mutex.runExclusive(() => this.#secureStore.getItem(TOKENS_KEY));
-    const tokens = JSON.parse(json);
-    return tokens?.userId === userId ? tokens : null;
+  /** Resolves with `{ userId, accessToken, refreshToken }`, or null. */
+  async readTokens() {
+    return JSON.parse(await this.#mutex.runExclusive(() => this.#secureStore.getItem(TOKENS_KEY)));
   }
 
   writeTokens({ user, accessToken, refreshToken }) {

@@ -26,6 +26,11 @@ export default class WorkStore {
     return new WorkStore(options, records);
   }
 
+  /** Replaces the profile of the same user. The view shows it from the next change on. */
+  setUser(user) {
+    this.#options = { ...this.#options, user };
+  }
+
   /** Returns `{ records, view, undo, user, now, today, createId }`. */
   getContext(now = this.#options.clock.now()) {
     const { user, createId } = this.#options;
