@@ -86,6 +86,18 @@ export default class Scenario {
     });
   }
 
+  closeSegment(segment, end) {
+    return this.office.query('UPDATE time_segments SET end_at = $2 WHERE id = $1', [
+      segment.id,
+      getInstant(end),
+    ]);
+  }
+
+  insertPayment(order, amountCents, user) {
+    const payment = { workOrderId: order.id, amountCents, method: 'cash', recordedBy: user.id };
+    return this.office.insertRow('payments', payment);
+  }
+
   /** Runs `UPDATE work_orders SET <assignments>` on `order`. Parameters start at `$2`. */
   updateOrder(order, assignments, ...parameters) {
     return this.office.query(`UPDATE work_orders SET ${assignments} WHERE id = $1`, [
