@@ -227,7 +227,7 @@ test('writes are sent unmerged and in tap order, although the clock went back', 
 test('a note reaches the office as typed, through a restart', async ({ phone, order, office }) => {
   const note = `'); DROP TABLE outbox; -- "é" \\ ? $1 🚽\nregel 2`;
   await phone.disconnect();
-  await phone.savePayment(order, 8550, note);
+  await phone.savePayment(order, 8550, { note });
   await phone.startApp();
   await phone.reconnect();
 

@@ -39,6 +39,19 @@ test('an order that is moved to tomorrow gives no notice', async (scenario) => {
   assert.deepEqual(scenario.phone.notices, []);
 });
 
+test('an invoiced order that is unassigned leaves, although a notice refers to it', async (scenario) => {
+  const { phone, orders, office } = scenario;
+  await office.updateOrder(orders[0], { status: 'invoiced' });
+  await phone.savePayment(orders[0], 8550);
+  await changeOrder(scenario, { assigneeCrewId: null });
+
+  assert.deepEqual(phone.listOrderIds(), [orders[1].id, orders[2].id]);
+  assert.deepEqual(
+    phone.notices.map(({ entity }) => entity),
+    ['payment'],
+  );
+});
+
 test('an order that returns loses its notice', async (scenario) => {
   await changeOrder(scenario, CANCELLATION);
   await changeOrder(scenario, { cancelledAt: null });
@@ -94,6 +107,19 @@ test('time on an order that a colleague finished is delivered without a notice',
 
   assert.deepEqual(await office.listSegments(), ['work 08:00-09:00', 'work 09:00-10:00']);
   assert.deepEqual([phone.notices, phone.view.orders[order.id].status], [[], 'finished']);
+});
+
+test("a payment for review reaches the office beside a colleague's", async (scenario) => {
+  const { phone, order, office, advanceTo } = scenario;
+  const colleaguePhone = await startColleagueTimer(scenario);
+  await colleaguePhone.savePayment(order, 5000);
+  await advanceTo('10:31');
+  assert.deepEqual(await phone.savePayment(order, 8550), { reason: 'payment_exists' });
+  await phone.savePayment(order, 8550, { isForReview: true });
+  await phone.synchronize();
+
+  assert.equal((await office.listReviewQueue())[0].payload.amountCents, 8550);
+  assert.equal(phone.view.orders[order.id].payment.amountCents, 5000);
 });
 
 test("online, a colleague's timer blocks the finish, by name", async (scenario) => {

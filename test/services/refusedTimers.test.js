@@ -199,6 +199,21 @@ test('the time after a refused undo of a stop reaches the office', async (scenar
   await assertRefusal(scenario, 'work 10:00-12:00 order_finished');
 });
 
+test('a refused undo is reported even if the timer ran for under a minute', async (scenario) => {
+  const { phone, order, office, advanceTo } = scenario;
+  await phone.startTimer(order);
+  await advanceTo('10:00:10');
+  await phone.stopTimer();
+  await phone.disconnect();
+  await office.updateOrder(order, { status: 'invoiced' });
+  await phone.session.time.undoTimerAction();
+  await advanceTo('10:00:50');
+  await phone.stopTimer();
+  await phone.reconnect();
+
+  assert.equal(phone.notices[0]?.payload.endAt, parseTime('10:00:50'));
+});
+
 test("a stale phone's stop adds no time", async (scenario) => {
   const { phone, order, office, advanceTo } = scenario;
   await phone.startTimer(order);

@@ -35,7 +35,7 @@ export default class FaultyNetwork {
   #deferredTasks = new Set();
   #faults = null;
 
-  /** @param {(request: object) => Promise<object>} forwardRequest Asks the server. */
+  /** @param {(phoneIndex: number, request: object) => Promise<object>} forwardRequest */
   constructor(forwardRequest) {
     this.#forwardRequest = forwardRequest;
   }
@@ -88,7 +88,7 @@ export default class FaultyNetwork {
   }
 
   async #handleRequest({ phoneIndex, request, resolve, reject }) {
-    const forward = () => this.#forwardRequest(request);
+    const forward = () => this.#forwardRequest(phoneIndex, request);
     const fault = this.#takeFault(phoneIndex, request);
     if (!fault) {
       resolve(await forward());

@@ -56,9 +56,10 @@ export default class Ledger {
   }
 
   /** Checks the effect of `request`, given the server's state before and after it. */
-  recordDelivery(request, before, after) {
+  recordDelivery(phone, request, before, after) {
     const key = request.headers['Idempotency-Key'];
-    const write = this.writes.find(({ id }) => id === key) ?? this.#recordResend(key, request);
+    const write =
+      this.writes.find(({ id }) => id === key) ?? this.#recordResend(phone, key, request);
     if (write.outcome) {
       this.repeatCount += 1;
       assert.deepEqual(after, before, `A repeated ${write.entity} write took effect twice`);
@@ -93,22 +94,15 @@ export default class Ledger {
   }
 
   // The only write without a tap: a timer's refused write, with an end, once that timer is stopped.
-  #recordResend(key, { path, body }) {
-    const values = pickValues('time_segment', parseInstants(body));
-    const recordWrites = this.writes.filter(({ recordId }) => path.endsWith(recordId));
-    const stop = recordWrites.find((write) => {
-      const [refused, last] = recordWrites
-        .filter(({ phone, outcome }) => phone === write.phone && outcome)
-        .slice(-2);
-      const isTimerRefused = refused?.outcome.refusal && refused.values?.endAt === null;
-      return (
-        write === last &&
-        write.isStop &&
-        isTimerRefused &&
-        refused.values.startAt === values?.startAt
-      );
-    });
-    assert.ok(stop, `${path} was sent with an Idempotency-Key that no tap saved`);
+  #recordResend(phone, key, { path, body }) {
+    const [refused, stop] = this.writes
+      .filter((write) => write.phone === phone && write.outcome && path.endsWith(write.recordId))
+      .slice(-2);
+    const isExpected = stop?.isStop && refused.outcome.refusal && refused.values?.endAt === null;
+    assert.ok(isExpected, `${path} was sent with an Idempotency-Key that no tap saved`);
+    const values = pickValues(stop.entity, parseInstants(body));
+    assert.deepEqual({ ...values, endAt: null }, refused.values);
+    assert.ok([stop.values.endAt, stop.outcome.stored.endAt].includes(values.endAt));
     const resend = { ...stop, id: key, values, isStop: false, isResend: true, outcome: undefined };
     this.writes.splice(this.writes.indexOf(stop) + 1, 0, resend);
     return resend;

@@ -17,7 +17,9 @@ const MAX_BACKOFF_MS = 10 * MINUTE_MS;
 /** Runs one history in a new company: a worker with two phones, a colleague, and the office. */
 export default class Simulation {
   ledger = new Ledger();
-  network = new FaultyNetwork((request) => this.#forwardRequest(request));
+  network = new FaultyNetwork((index, request) =>
+    this.#forwardRequest(this.#phones[index], request),
+  );
 
   #backend;
   #workplace;
@@ -54,6 +56,8 @@ export default class Simulation {
       this.#phones.push(Object.assign(phone, { user }));
       await phone.startApp();
       await this.#signInIfNeeded(phone);
+      // Without the poll, a phone's cache goes stale, which gives more conflicts per request.
+      phone.device.emitForeground(false);
     }
   }
 
@@ -137,13 +141,13 @@ export default class Simulation {
     assert.deepEqual(this.#errors, []);
   }
 
-  async #forwardRequest(request) {
+  async #forwardRequest(phone, request) {
     const response = await this.#backend.httpClient.send(request);
     assert.ok(response.status < 500, `${request.method} ${request.path} got ${response.status}`);
     if (isWrite(request) && response.status !== 401 && response.status !== 403) {
       const previousState = this.#serverState;
       await this.#updateServerState();
-      this.ledger.recordDelivery(request, previousState, this.#serverState);
+      this.ledger.recordDelivery(phone, request, previousState, this.#serverState);
     }
     return response;
   }

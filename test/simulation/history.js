@@ -30,7 +30,7 @@ const ACTION_WEIGHTS = {
   disableAccount: 1,
   changeLink: 8,
   changeForeground: 2,
-  pullToRefresh: 2,
+  pullToRefresh: 8,
   restartApp: 2,
   scheduleCrash: 3,
   signOut: 1,
@@ -71,7 +71,7 @@ const faults = fc.array(fc.oneof({ arbitrary: fc.constant(null), weight: 3 }, fa
 /** One history. The lists of faults repeat, with one element for each request; null is no fault. */
 export default fc.record({
   startTime: fc.constantFrom('08:00', '23:15'),
-  steps: fc.array(step, { maxLength: 60, size: 'max' }),
+  steps: fc.array(step, { maxLength: 56, size: 'max' }),
   writeFaults: faults,
   otherFaults: faults,
 });

@@ -127,12 +127,13 @@ function startProcess(hardware) {
 export function createTestDevice(options) {
   const openedUrls = [];
   const copiedTexts = [];
+  const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
   return startProcess({
     sqliteDatabase: createSqliteDatabase(),
     secureStore: createSecureStore(),
     systemClock: realSystemClock,
     createId: () => randomUUID(),
-    getTimeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
+    getTimeZone: () => timeZone,
     openedUrls,
     openUrl: async (url) => void openedUrls.push(url),
     copiedTexts,

@@ -25,8 +25,9 @@ function getTimerFlags(context, item, reason) {
   if (ORDER_STATE_REASONS.includes(reason)) {
     return { isRunning: true, isHidden: true };
   }
-  // A timer without a whole minute has nothing to lose, and gives way to the server's state.
-  return { isRunning: context.now - item.payload.startAt >= MINUTE_MS };
+  // A timer that has only just started has nothing to lose, and gives way to the server's state.
+  const hasWaitingStop = context.records.outbox.some((other) => isSameRecord(other, item));
+  return { isRunning: hasWaitingStop || context.now - item.payload.startAt >= MINUTE_MS };
 }
 
 function addRefusalNotice(context, item, { reason, status }) {

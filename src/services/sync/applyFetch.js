@@ -22,8 +22,6 @@ export default function applyFetch({ records, user, now }, days, includedAcknowl
   const missingOrders = Object.values(confirmedView.orders).filter(
     ({ id }) => !fetchedOrderIds.has(id),
   );
-  const isNewlyWithdrawn = (order) =>
-    !order.isWithdrawn && !isFinished(order) && order.date >= today;
 
   // An order that left the schedule stays cached while local work refers to it.
   const referencedOrderIds = new Set(
@@ -37,15 +35,16 @@ export default function applyFetch({ records, user, now }, days, includedAcknowl
       ...order,
       timeSegments: [],
       isDeparted: true,
-      isWithdrawn: order.isWithdrawn || isNewlyWithdrawn(order),
+      isWithdrawn: order.isWithdrawn || order.date >= today,
     }));
 
+  const needsNotice = (order) => !order.isWithdrawn && !isFinished(order) && order.date >= today;
   const isRestored = ({ entity, workOrderId }) =>
     entity === 'order' &&
     fetchedOrderIds.has(workOrderId) &&
     !acknowledgements.some((acknowledgement) => acknowledgement.workOrderId === workOrderId);
   const notices = missingOrders
-    .filter(isNewlyWithdrawn)
+    .filter(needsNotice)
     .map((order) => createOrderNotice({ workOrderId: order.id, customerName: order.customer.name }))
     .reduce(addNotice, records.notices)
     .filter((notice) => !isRestored(notice));

@@ -89,8 +89,8 @@ export default class TestPhone {
     return this.session.time.saveEntry({ ...entry, ...fields }, fixKind);
   }
 
-  savePayment(order, amountCents, note) {
-    const payment = { orderId: order.id, amountCents, method: 'cash', note };
+  savePayment(order, amountCents, options) {
+    const payment = { orderId: order.id, amountCents, method: 'cash', ...options };
     return this.session.orders.savePayment(payment);
   }
 
