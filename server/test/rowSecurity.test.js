@@ -133,7 +133,13 @@ test('the role can execute only the functions that its reads need', async ({ off
   );
   assert.deepEqual(
     rows.map(({ proname }) => proname),
-    ['can_block_finish', 'format_instant', 'get_current_account', 'get_current_order_ids'],
+    [
+      'build_schedule',
+      'can_block_finish',
+      'format_instant',
+      'get_current_account',
+      'get_current_order_ids',
+    ],
   );
 });
 

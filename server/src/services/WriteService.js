@@ -28,12 +28,15 @@ const MAX_ATTEMPTS = 3;
  *   `workOrderId` and `payload` for `refused_writes`.
  */
 
-async function applyOrRefuse(operation, context) {
+async function applyOrRefuse(operation, context, { hasRefusals }) {
   const { manager, caller, now, id } = context;
   const recordKey = { userId: caller.userId, entity: operation.entity, recordId: parseUuid(id) };
   try {
     const { record, lateReason } = await operation.applyWrite(context);
-    await manager.update(RefusedWrite, { ...recordKey, resolvedAt: IsNull() }, { resolvedAt: now });
+    if (hasRefusals) {
+      const unresolved = { ...recordKey, resolvedAt: IsNull() };
+      await manager.update(RefusedWrite, unresolved, { resolvedAt: now });
+    }
     return lateReason
       ? new ApiError(lateReason, { stored: true, record })
       : { status: 200, body: record };
@@ -54,14 +57,14 @@ async function applyOrRefuse(operation, context) {
 async function applyOnce(operation, context, idempotencyKey) {
   const { manager, caller, now } = context;
   const keyHash = idempotencyKey ? hashToken(idempotencyKey) : null;
-  const [storedResponse] = await manager.query('SELECT * FROM sifon.lock_user_writes($1, $2)', [
-    caller.userId,
-    keyHash,
-  ]);
+  const [{ storedResponse, hasRefusals }] = await manager.query(
+    'SELECT * FROM sifon.lock_user_writes($1, $2)',
+    [caller.userId, keyHash],
+  );
   if (storedResponse) {
     return storedResponse;
   }
-  const { status, body } = await applyOrRefuse(operation, context);
+  const { status, body } = await applyOrRefuse(operation, context, { hasRefusals });
   if (keyHash) {
     const expiresAt = now + RESPONSE_RETENTION_MS;
     await manager.insert(StoredResponse, {

@@ -105,12 +105,14 @@ CREATE TABLE time_segments (
   CONSTRAINT time_segments_end_after_start CHECK (end_at > start_at),
   CONSTRAINT time_segments_max_16_hours CHECK (end_at - start_at <= interval '16 hours'),
   -- Open segments are unbounded ranges, so this also allows only one of them per user.
+  -- IS FALSE hides the index from queries with NOT deleted: the planner would choose it over
+  -- (user_id, end_at) and read the user's whole history.
   CONSTRAINT time_segments_no_overlap
-    EXCLUDE USING gist (user_id WITH =, tstzrange(start_at, end_at) WITH &&) WHERE (NOT deleted)
+    EXCLUDE USING gist (user_id WITH =, tstzrange(start_at, end_at) WITH &&) WHERE (deleted IS FALSE)
 );
 CREATE INDEX ON time_segments (work_order_id);
 CREATE INDEX ON time_segments (user_id, end_at);
-CREATE INDEX time_segments_late_idx ON time_segments (work_order_id) WHERE late;
+CREATE INDEX time_segments_late_idx ON time_segments (user_id) WHERE late;
 
 CREATE TABLE payments (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -124,7 +126,7 @@ CREATE TABLE payments (
   late boolean NOT NULL DEFAULT false
 );
 CREATE INDEX ON payments (recorded_by, recorded_at);
-CREATE INDEX payments_late_idx ON payments (work_order_id) WHERE late;
+CREATE INDEX payments_late_idx ON payments (recorded_by) WHERE late;
 
 -- work_order_id has no foreign key: the order may be deleted, or may never have existed.
 CREATE TABLE refused_writes (

@@ -13,30 +13,27 @@ FROM (
 ) AS durations
 GROUP BY work_order_id, user_id;
 
+-- Each branch joins users itself, so that a filter on company_id reads only that company's items.
 CREATE VIEW review_queue AS
-SELECT author.company_id, item.*
-FROM (
-  SELECT
-    'refused' AS kind, id, work_order_id, user_id, entity, record_id, reason, payload,
-    received_at AS occurred_at
-  FROM refused_writes
-  WHERE resolved_at IS NULL
-  UNION ALL
-  SELECT
-    'late', id, work_order_id, user_id, 'time_segment', id, 'late',
-    jsonb_build_object('type', type, 'startAt', start_at, 'endAt', end_at, 'deleted', deleted),
-    coalesce(edited_at, end_at, start_at)
-  FROM time_segments
-  WHERE late
-  UNION ALL
-  SELECT
-    'late', id, work_order_id, recorded_by, 'payment', id, 'late',
-    jsonb_build_object('amountCents', amount_cents, 'method', method, 'note', note),
-    recorded_at
-  FROM payments
-  WHERE late
-) AS item
-JOIN users AS author ON author.id = item.user_id;
+SELECT
+  company_id, 'refused' AS kind, item.id, work_order_id, user_id, entity, record_id, reason,
+  payload, received_at AS occurred_at
+FROM refused_writes AS item JOIN users ON users.id = user_id
+WHERE resolved_at IS NULL
+UNION ALL
+SELECT
+  company_id, 'late', item.id, work_order_id, user_id, 'time_segment', item.id, 'late',
+  jsonb_build_object('type', type, 'startAt', start_at, 'endAt', end_at, 'deleted', deleted),
+  coalesce(edited_at, end_at, start_at)
+FROM time_segments AS item JOIN users ON users.id = user_id
+WHERE late
+UNION ALL
+SELECT
+  company_id, 'late', item.id, work_order_id, recorded_by, 'payment', item.id, 'late',
+  jsonb_build_object('amountCents', amount_cents, 'method', method, 'note', note),
+  recorded_at
+FROM payments AS item JOIN users ON users.id = recorded_by
+WHERE late;
 
 CREATE VIEW finished_orders AS
 SELECT

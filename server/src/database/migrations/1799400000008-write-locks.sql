@@ -12,14 +12,20 @@ CREATE INDEX ON sifon.stored_responses (expires_at);
 -- Both functions lock first and read afterwards. A single SQL statement cannot do that: it would
 -- read from the snapshot that it took before it waited for the lock.
 
--- Serializes the writes of one user, and returns the response stored for the key, if any.
-CREATE FUNCTION sifon.lock_user_writes(author_id uuid, idempotency_key_hash bytea)
-RETURNS TABLE (status smallint, body json) LANGUAGE plpgsql AS $$
+-- Serializes the writes of one user. Returns the response stored for the key, if any, and whether
+-- the user has unresolved refused writes.
+CREATE FUNCTION sifon.lock_user_writes(
+  author_id uuid, idempotency_key_hash bytea, OUT "storedResponse" json, OUT "hasRefusals" boolean
+) LANGUAGE plpgsql AS $$
 BEGIN
   PERFORM pg_advisory_xact_lock(hashtextextended('sifon.user:' || author_id, 0));
-  RETURN QUERY
-  SELECT response.status, response.body FROM sifon.stored_responses AS response
-  WHERE user_id = author_id AND key_hash = idempotency_key_hash;
+  "storedResponse" := (
+    SELECT json_build_object('status', status, 'body', body) FROM sifon.stored_responses
+    WHERE user_id = author_id AND key_hash = idempotency_key_hash
+  );
+  "hasRefusals" := EXISTS (
+    SELECT FROM refused_writes WHERE user_id = author_id AND resolved_at IS NULL
+  );
 END $$;
 
 -- Serializes the writes to one order. Returns no row unless author_id may write to the order.
