@@ -37,6 +37,11 @@ describe("the phone's entry", () => {
     });
   });
 
+  test('supplies the plural rules that Hermes lacks: zero is singular in French', () => {
+    const options = { lng: 'fr', count: 0, returnDetails: true };
+    expect(t('schedule.progress', options).exactUsedKey).toBe('schedule.progress_one');
+  });
+
   test('shows the version of the build', async () => {
     await openSchedule();
     await tapControl(t('settings.title'));
