@@ -15,7 +15,14 @@ export async function createEmptyDatabase() {
     name,
     url: await ensureDatabase(name),
     async drop() {
-      await queryServer(`DROP DATABASE IF EXISTS ${name} WITH (FORCE)`);
+      // Not WITH (FORCE): for a non-superuser it fails while an autovacuum worker is connected.
+      await queryServer(`ALTER DATABASE ${name} ALLOW_CONNECTIONS false`);
+      await queryServer(
+        `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+         WHERE datname = $1 AND backend_type = 'client backend'`,
+        [name],
+      );
+      await queryServer(`DROP DATABASE ${name}`);
     },
   };
 }

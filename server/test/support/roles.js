@@ -11,7 +11,9 @@ import { migrateDatabase } from '../../src/database/migrator.js';
 async function createLoginRole(databaseUrl, attributes) {
   const name = generateTestName();
   const password = randomUUID();
-  await queryServer(`CREATE ROLE ${name} LOGIN PASSWORD '${password}' ${attributes}`);
+  await queryServer(
+    `CREATE ROLE ${name} LOGIN PASSWORD '${password}' ${attributes} ROLE CURRENT_USER`,
+  );
 
   const url = new URL(databaseUrl);
   url.searchParams.set('user', name);
@@ -39,8 +41,8 @@ async function allowGrantingCrewRole(roleName) {
  */
 export async function createManagedDatabase() {
   const database = await createEmptyDatabase();
-  const owner = await createLoginRole(database.url, 'NOSUPERUSER CREATEROLE ROLE CURRENT_USER');
-  const officeRole = await createLoginRole(database.url, 'NOSUPERUSER');
+  const owner = await createLoginRole(database.url, 'CREATEROLE');
+  const officeRole = await createLoginRole(database.url, 'NOCREATEROLE');
   await queryServer(`ALTER DATABASE ${database.name} OWNER TO ${owner.name}`);
   await allowGrantingCrewRole(owner.name);
   await migrateDatabase(owner.url);
