@@ -1,4 +1,5 @@
-import { MD3DarkTheme, MD3LightTheme, configureFonts } from 'react-native-paper';
+// Importing MD3LightTheme or MD3DarkTheme would put all of Paper in the bundle.
+import { configureFonts, DefaultTheme } from 'react-native-paper';
 
 export const FONTS = {
   regular: 'Barlow_400Regular',
@@ -60,14 +61,15 @@ const DARK_COLORS = {
   errorContainer: '#46201D',
 };
 
-function createTheme(baseTheme, colors) {
+function createTheme(colors, { dark }) {
   return {
-    ...baseTheme,
+    ...DefaultTheme,
+    dark,
     // The toolbar behind the status bar is dark blue in both themes.
     statusBarStyle: 'light',
     fonts: configureFonts({ config: { fontFamily: FONTS.regular, letterSpacing: 0 } }),
     colors: {
-      ...baseTheme.colors,
+      ...DefaultTheme.colors,
       ...colors,
       onBar: '#FFFFFF',
       onBarMuted: '#C9D9E6',
@@ -84,5 +86,5 @@ function createTheme(baseTheme, colors) {
   };
 }
 
-export const lightTheme = createTheme(MD3LightTheme, LIGHT_COLORS);
-export const darkTheme = createTheme(MD3DarkTheme, DARK_COLORS);
+export const lightTheme = createTheme(LIGHT_COLORS, { dark: false });
+export const darkTheme = createTheme(DARK_COLORS, { dark: true });

@@ -6,6 +6,16 @@ import createServices from '../services/createServices.js';
 
 SplashScreen.preventAutoHideAsync();
 
+// Android can recreate the React tree in a running process, whose services are still syncing.
+const servicesByDevice = new WeakMap();
+
+function getServices(device) {
+  if (!servicesByDevice.has(device)) {
+    servicesByDevice.set(device, createServices(device));
+  }
+  return servicesByDevice.get(device);
+}
+
 /** Loads the fonts and opens the local database behind the splash screen. */
 export default function useStartup(device) {
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
@@ -13,10 +23,11 @@ export default function useStartup(device) {
   const [outcome, setOutcome] = useState(null);
 
   useEffect(() => {
-    createServices(device).then(
+    getServices(device).then(
       (services) => setOutcome({ services }),
       (error) => {
         console.error('Opening the local database failed', error);
+        servicesByDevice.delete(device);
         setOutcome({ hasFailed: true });
       },
     );

@@ -93,6 +93,33 @@ describe('foreground and background', () => {
   });
 });
 
+// Android does this after a change of text size, or when it reclaims a background activity.
+describe('a new React tree in the same process', () => {
+  async function remountApp(phone) {
+    screen.unmount();
+    await phone.mountApp();
+  }
+
+  test('starts no second sync', async () => {
+    await remountApp(await openSchedule());
+    httpAdapter.mockClear();
+    await advanceTime(MINUTE_MS);
+    const paths = httpAdapter.mock.calls.map(([{ url }]) => url);
+    expect(paths).toEqual(['/schedule?date=2027-06-15', '/schedule?date=2027-06-16']);
+  });
+
+  test('leaves no session behind that deletes the tokens of the next', async () => {
+    const phone = await openSchedule();
+    await remountApp(phone);
+    await tapControl(t('settings.title'));
+    await tapControl(t('signOut.action'));
+    phone.api.accessTokens.clear();
+    await phone.signIn();
+    await advanceTime(MINUTE_MS);
+    expect(phone.secureItems.size).toBe(1);
+  });
+});
+
 describe('pull-to-refresh', () => {
   const getRefreshControl = () => screen.UNSAFE_getByType(RefreshControl);
 

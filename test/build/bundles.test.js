@@ -55,6 +55,10 @@ for (const platform of ['ios', 'android']) {
       assert.deepEqual(await findSources(/\/node_modules\/(react-native-web|react-dom)\//), []);
     });
 
+    test("leaves out Paper's index, which imports all of its components", async () => {
+      assert.deepEqual(await findSources(/react-native-paper\/(lib\/module|src)\/index\./), []);
+    });
+
     test('has no demo login', async () => {
       const bytecode = await readOutput(bundle);
       const emails = DEMO_CREWS.flatMap(({ accounts }) => accounts.map(({ email }) => email));

@@ -18,7 +18,14 @@ export default function TapGuard({ resetKey = null, style, ...props }) {
     };
   }, [resetKey]);
 
-  return <View style={[style, settledKey !== resetKey && styles.guarded]} {...props} />;
+  // A collapsable view is flattened when the guard ends, and inputs inside lose focus.
+  return (
+    <View
+      collapsable={false}
+      style={[style, settledKey !== resetKey && styles.guarded]}
+      {...props}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

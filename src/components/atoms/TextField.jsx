@@ -39,6 +39,8 @@ export default function TextField({ ref, label, errorText, unit, trailing, ...pr
           <TextInput
             ref={input}
             dense
+            // iOS scrolls a multiline input into view only if it does not scroll itself.
+            scrollEnabled={!props.multiline}
             aria-label={label}
             maxFontSizeMultiplier={unit ? 1.3 : 2}
             onFocus={() => setIsFocused(true)}

@@ -25,6 +25,7 @@ export default function Dialog({ title, message, cancelLabel, onCancel, children
         dismissableBackButton
         overlayAccessibilityLabel={t('dialog.backdrop')}
         onDismiss={onCancel}
+        style={styles.margins}
         contentContainerStyle={[styles.surface, { backgroundColor: colors.surface }]}
       >
         <ScrollView role="dialog" aria-label={title} aria-modal>
@@ -43,11 +44,13 @@ export default function Dialog({ title, message, cancelLabel, onCancel, children
 }
 
 const styles = StyleSheet.create({
+  margins: { paddingVertical: SPACING.lg },
   surface: {
     alignSelf: 'center',
     width: '92%',
     maxWidth: 420,
-    maxHeight: '94%',
+    // On iOS this is relative to the content's own height, so less than 100% clips it.
+    maxHeight: '100%',
     borderRadius: RADIUS,
   },
   content: { gap: SPACING.md, padding: SPACING.lg, paddingBottom: SPACING.sm },
