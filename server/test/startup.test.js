@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { getDatabaseUrl } from '../../dev/localPostgres.js';
 import { createEmptyDatabase, generateTestName } from '../../test/support/postgres.js';
+import { connectDatabase } from '../src/database/dataSource.js';
 import { loadMigrations } from '../src/database/migrationFiles.js';
-import { migrateDatabase } from '../src/database/migrator.js';
+import { assertSchemaIsCurrent, migrateDatabase } from '../src/database/migrator.js';
 import { setUpApiTests } from './support/fixture.js';
 import { spawnEntryPoint } from './support/processes.js';
 
@@ -54,6 +55,20 @@ test('concurrent migrations apply each migration once', async (fixture, context)
   const results = await Promise.all([url, url, url].map(migrateDatabase));
   const counts = results.map((names) => names.length).sort();
   assert.deepEqual(counts, [0, 0, loadMigrations().length]);
+});
+
+test('tables go to public even if search_path starts with sifon', async (fixture, context) => {
+  const url = new URL(await createEmptyDatabaseUrl(context));
+  // The default search_path of an owner named sifon.
+  url.searchParams.set('options', '--search_path=sifon,public');
+  await migrateDatabase(url.href);
+  const dataSource = await connectDatabase(url.href);
+  try {
+    await assertSchemaIsCurrent(dataSource);
+    assert.deepEqual(await dataSource.query('TABLE public.users'), []);
+  } finally {
+    await dataSource.destroy();
+  }
 });
 
 test('migrating a current database changes nothing', async ({ database, selectOrder }, context) => {

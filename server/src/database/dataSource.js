@@ -16,6 +16,7 @@ export async function connectDatabase(databaseUrl, poolOptions) {
   const dataSource = new DataSource({
     type: 'postgres',
     url: addDefaultUser(databaseUrl),
+    schema: 'public',
     applicationName: 'sifon',
     connectTimeoutMS: CONNECT_TIMEOUT_MS,
     installExtensions: false,

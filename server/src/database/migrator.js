@@ -11,6 +11,8 @@ export async function migrateDatabase(databaseUrl) {
     const migrations = await dataSource.transaction(async (manager) => {
       // TypeORM takes no lock, so concurrent runs would apply the same migration twice.
       await manager.query("SELECT pg_advisory_xact_lock(hashtextextended('sifon.migrations', 0))");
+      // The default search_path starts with "$user", the private schema for an owner named sifon.
+      await manager.query('SET LOCAL search_path = public');
       return new MigrationExecutor(dataSource, manager.queryRunner).executePendingMigrations();
     });
     return migrations.map((migration) => migration.name);
