@@ -29,7 +29,8 @@ test(`every saved write reaches the office once in ${HISTORY_COUNT} histories`, 
     addToTotal('steps', history.steps.length);
     addToTotal('network faults', simulation.network.faultCount);
     addToTotal('repeated deliveries', simulation.ledger.repeatCount);
-    for (const { entity, outcome } of simulation.ledger.writes) {
+    for (const { entity, outcome, isResend } of simulation.ledger.writes) {
+      addToTotal('resent timer writes', isResend ? 1 : 0);
       addToTotal(`${entity} ${outcome.refusal ? 'refused' : 'stored'}`, 1);
     }
   }
