@@ -19,17 +19,20 @@ const MAX_ATTEMPTS = 3;
  * @property {number} now
  * @property {string} id The path parameter, not validated.
  * @property {object} body Not validated.
+ * @property {string | null} workOrderId The result of `findWorkOrderId`.
+ * @property {object | null} workOrder The locked order's state; see `sifon.begin_write`.
  *
  * @typedef {object} WriteOperation
  * @property {string} entity The value for `refused_writes.entity`.
  * @property {(context: WriteContext) => Promise<{record: object, lateReason?: string}>} applyWrite
  *   Refuses by throwing an ApiError, which it must do before it changes a row.
- * @property {(context: WriteContext) => object | Promise<object>} describeRefusal Returns the
- *   `workOrderId` and `payload` for `refused_writes`.
+ * @property {(context: WriteContext) => ?string | Promise<?string>} findWorkOrderId The order to
+ *   lock. Called first, before any lock or validation.
+ * @property {object} [refusalPayload] Replaces the body in `refused_writes.payload`.
  */
 
 async function applyOrRefuse(operation, context, { hasRefusals }) {
-  const { manager, caller, now, id } = context;
+  const { manager, caller, now, id, workOrderId } = context;
   const recordKey = { userId: caller.userId, entity: operation.entity, recordId: parseUuid(id) };
   try {
     const { record, lateReason } = await operation.applyWrite(context);
@@ -46,7 +49,8 @@ async function applyOrRefuse(operation, context, { hasRefusals }) {
     }
     await manager.insert(RefusedWrite, {
       ...recordKey,
-      ...(await operation.describeRefusal(context)),
+      workOrderId,
+      payload: operation.refusalPayload ?? context.body,
       reason: error.reason,
       receivedAt: now,
     });
@@ -57,14 +61,19 @@ async function applyOrRefuse(operation, context, { hasRefusals }) {
 async function applyOnce(operation, context, idempotencyKey) {
   const { manager, caller, now } = context;
   const keyHash = idempotencyKey ? hashToken(idempotencyKey) : null;
-  const [{ storedResponse, hasRefusals }] = await manager.query(
-    'SELECT * FROM sifon.lock_user_writes($1, $2)',
-    [caller.userId, keyHash],
+  const workOrderId = await operation.findWorkOrderId(context);
+  const [{ storedResponse, hasRefusals, workOrder }] = await manager.query(
+    'SELECT * FROM sifon.begin_write($1, $2, $3, $4)',
+    [caller.userId, keyHash, workOrderId, caller.today],
   );
   if (storedResponse) {
     return storedResponse;
   }
-  const { status, body } = await applyOrRefuse(operation, context, { hasRefusals });
+  const { status, body } = await applyOrRefuse(
+    operation,
+    { ...context, workOrderId, workOrder },
+    { hasRefusals },
+  );
   if (keyHash) {
     const expiresAt = now + RESPONSE_RETENTION_MS;
     await manager.insert(StoredResponse, {

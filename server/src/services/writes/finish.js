@@ -4,7 +4,7 @@ import { formatInstant } from '../../clock.js';
 import { TimeSegment, WorkOrder } from '../../entities/index.js';
 import { parseUuid } from '../../validation/fields.js';
 import { parseFinishWrite } from '../../validation/requests.js';
-import { lockOrder } from './orderLock.js';
+import { checkOrderAccess } from './orderAccess.js';
 
 const serializeFinish = (order) => ({
   id: order.id,
@@ -27,7 +27,7 @@ async function assertCanFinish({ manager, caller }, order) {
 async function finishOrder(context) {
   const { manager, caller, now } = context;
   const { id, closingRemark, changedAt } = parseFinishWrite(context);
-  const { lateReason } = await lockOrder(context, id);
+  const { lateReason } = checkOrderAccess(context);
   if (lateReason === 'order_changed') {
     throw new ApiError('order_changed');
   }
@@ -54,5 +54,5 @@ async function finishOrder(context) {
 export const FINISH_ORDER = {
   entity: 'finish',
   applyWrite: finishOrder,
-  describeRefusal: ({ id, body }) => ({ workOrderId: parseUuid(id), payload: body }),
+  findWorkOrderId: ({ id }) => parseUuid(id),
 };

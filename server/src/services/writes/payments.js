@@ -3,11 +3,11 @@ import { ApiError, throwIfViolated } from '../../ApiError.js';
 import { formatInstant } from '../../clock.js';
 import { Payment } from '../../entities/index.js';
 import { parsePaymentWrite } from '../../validation/requests.js';
-import { lockOrder } from './orderLock.js';
+import { checkOrderAccess } from './orderAccess.js';
 import {
   assertIsAuthor,
   assertSameOrder,
-  describeRefusedPut,
+  getBodyWorkOrderId,
   hasEqualFields,
   ROW_LOCK,
   saveRecord,
@@ -25,7 +25,7 @@ async function putPayment(context) {
   const { manager, caller } = context;
   const repository = manager.getRepository(Payment);
   const { changedAt, ...write } = parsePaymentWrite(context);
-  const { isClosed, lateReason } = await lockOrder(context, write.workOrderId);
+  const { isClosed, lateReason } = checkOrderAccess(context);
 
   const payments = await repository.find({
     where: [{ id: write.id }, { workOrderId: write.workOrderId }],
@@ -59,5 +59,5 @@ async function putPayment(context) {
 export const PUT_PAYMENT = {
   entity: 'payment',
   applyWrite: putPayment,
-  describeRefusal: describeRefusedPut,
+  findWorkOrderId: getBodyWorkOrderId,
 };

@@ -27,7 +27,4 @@ export async function saveRecord(repository, record, { isNew, lateReason }) {
   await (isNew ? repository.insert({ id, ...values }) : repository.update({ id }, values));
 }
 
-export const describeRefusedPut = ({ body }) => ({
-  workOrderId: parseUuid(body.workOrderId),
-  payload: body,
-});
+export const getBodyWorkOrderId = ({ body }) => parseUuid(body.workOrderId);

@@ -10,11 +10,11 @@ import { formatInstant } from '../../clock.js';
 import { TimeSegment } from '../../entities/index.js';
 import { parseUuid } from '../../validation/fields.js';
 import { parseRecordId, parseSegmentWrite } from '../../validation/requests.js';
-import { lockOrder } from './orderLock.js';
+import { checkOrderAccess } from './orderAccess.js';
 import {
   assertIsAuthor,
   assertSameOrder,
-  describeRefusedPut,
+  getBodyWorkOrderId,
   hasEqualFields,
   ROW_LOCK,
   saveRecord,
@@ -51,7 +51,7 @@ async function putSegment(context) {
   const { manager, caller, now } = context;
   const repository = manager.getRepository(TimeSegment);
   const write = parseSegmentWrite(context);
-  const { isClosed, lateReason } = await lockOrder(context, write.workOrderId);
+  const { isClosed, lateReason } = checkOrderAccess(context);
 
   const affectedSegments = await findAffectedSegments(repository, caller.userId, write);
   const stored = affectedSegments.find(({ id }) => id === write.id);
@@ -79,12 +79,13 @@ async function putSegment(context) {
 async function deleteSegment(context) {
   const repository = context.manager.getRepository(TimeSegment);
   const id = parseRecordId(context.id);
-  const stored = await repository.findOneBy({ id, deleted: false });
+  // Read again under the locks: the segment may have been stopped or deleted meanwhile.
+  const stored = context.workOrderId && (await repository.findOneBy({ id, deleted: false }));
   if (!stored) {
     return { record: { id } };
   }
   assertIsAuthor(context.caller, stored.userId);
-  const { isClosed, lateReason } = await lockOrder(context, stored.workOrderId);
+  const { isClosed, lateReason } = checkOrderAccess(context);
   if (isClosed && !isOpen(stored)) {
     throw new ApiError('order_finished');
   }
@@ -92,10 +93,10 @@ async function deleteSegment(context) {
   return { record: { id }, lateReason };
 }
 
-async function describeRefusedDelete(context) {
+async function findSegmentWorkOrderId(context) {
   const id = parseUuid(context.id);
   const stored = id && (await context.manager.findOneBy(TimeSegment, { id }));
-  return { workOrderId: stored?.workOrderId ?? null, payload: { deleted: true } };
+  return stored?.workOrderId ?? null;
 }
 
 /**
@@ -105,7 +106,7 @@ async function describeRefusedDelete(context) {
 export const PUT_SEGMENT = {
   entity: 'time_segment',
   applyWrite: putSegment,
-  describeRefusal: describeRefusedPut,
+  findWorkOrderId: getBodyWorkOrderId,
 };
 
 /**
@@ -115,5 +116,6 @@ export const PUT_SEGMENT = {
 export const DELETE_SEGMENT = {
   entity: 'time_segment',
   applyWrite: deleteSegment,
-  describeRefusal: describeRefusedDelete,
+  findWorkOrderId: findSegmentWorkOrderId,
+  refusalPayload: { deleted: true },
 };

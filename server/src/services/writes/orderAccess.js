@@ -9,18 +9,13 @@ function getLateReason(order) {
 }
 
 /**
- * Locks an order until the transaction ends, and returns its state for the caller.
+ * Returns what the state of the write's order means for the caller.
  * @param {import('../WriteService.js').WriteContext} context
- * @returns {Promise<{isClosed: boolean, lateReason: string | null}>} `isClosed`: the order is
+ * @returns {{isClosed: boolean, lateReason: string | null}} `isClosed`: the order is
  *   invoiced, or the caller finished it. `lateReason`: why a record stored now is late.
  * @throws {ApiError} `order_changed` if the caller may not write to the order, or it is unknown.
  */
-export async function lockOrder({ manager, caller }, workOrderId) {
-  const [order] = await manager.query('SELECT * FROM sifon.lock_work_order($1, $2, $3)', [
-    workOrderId,
-    caller.userId,
-    caller.today,
-  ]);
+export function checkOrderAccess({ caller, workOrder: order }) {
   if (!order) {
     throw new ApiError('order_changed');
   }
