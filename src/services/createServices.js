@@ -5,12 +5,8 @@ import Clock from './Clock.js';
 import LocalDatabase from './database/LocalDatabase.js';
 import { readSettings, writeSetting } from './database/settingQueries.js';
 
-/**
- * Opens the local database and restores the signed-in user. Never waits for the network.
- * @param {object} device The device's services; see `device/createDevice.js`.
- */
-export default async function createServices(device) {
-  const database = await LocalDatabase.open(device.openDatabase);
+async function restoreServices(device, database) {
+  await database.initialize();
   const settings = await database.read(readSettings);
   const clock = new Clock({
     systemClock: device.systemClock,
@@ -22,4 +18,19 @@ export default async function createServices(device) {
   const account = new AccountService({ device, database, clock, apiClient });
   await account.restore(settings.user);
   return { account, clock, language: new LanguageSetting(database, settings.language) };
+}
+
+/**
+ * Opens the local database and restores the signed-in user. Never waits for the network.
+ * @param {object} device The device's services; see `device/createDevice.js`.
+ */
+export default async function createServices(device) {
+  const connection = await device.openDatabase();
+  try {
+    return await restoreServices(device, new LocalDatabase(connection));
+  } catch (error) {
+    // Releases the lock for the next attempt.
+    await connection.closeAsync();
+    throw error;
+  }
 }

@@ -19,6 +19,8 @@ export function createSqliteConnection(database, beforeStatement) {
     execAsync,
     runAsync: createMethod('run'),
     getAllAsync: createMethod('all'),
+    // `database` stands for the file, which outlives a connection.
+    closeAsync: async () => {},
 
     // As in expo-sqlite, nothing isolates overlapping calls, and a failed BEGIN also rolls back.
     withTransactionAsync: (task) =>

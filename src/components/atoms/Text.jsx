@@ -1,4 +1,4 @@
-import { useContext } from 'react';
+import { memo, useContext } from 'react';
 import { StyleSheet } from 'react-native';
 import { Text as PaperText, useTheme } from 'react-native-paper';
 import { MaxFontScaleContext } from '../../context/MaxFontScaleContext.js';
@@ -8,7 +8,7 @@ import { FONTS } from '../../core/theme.js';
 const MAX_FONT_SCALES = { display: 1.15, figure: 1.3, title: 1.3, tile: 1.3 };
 
 /** `variant` is a key of the styles below, and `color` a key of the theme's colours. */
-export default function Text({ variant = 'body', color = 'text', style, ...props }) {
+function Text({ variant = 'body', color = 'text', style, ...props }) {
   const { colors } = useTheme();
   const maxFontScale = useContext(MaxFontScaleContext);
   return (
@@ -19,6 +19,8 @@ export default function Text({ variant = 'body', color = 'text', style, ...props
     />
   );
 }
+
+export default memo(Text);
 
 const styles = StyleSheet.create({
   base: { flexShrink: 1, minWidth: 0, fontVariant: ['tabular-nums'] },

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { SPACING } from '../../core/theme.js';
+import useAnnouncement from '../../hooks/useAnnouncement.js';
 import layoutStyles from '../../styles/layoutStyles.js';
 import Button from '../atoms/Button.jsx';
 import TapGuard from '../atoms/TapGuard.jsx';
@@ -11,13 +12,16 @@ import Text from '../atoms/Text.jsx';
 export default function UndoBar({ undo, onUndo }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const message = undo.startedType ? t(`undo.started.${undo.startedType}`) : t('undo.stopped');
+  useAnnouncement(message);
+
   return (
     <TapGuard
       resetKey={undo.createdAt}
       style={[layoutStyles.row, styles.bar, { backgroundColor: colors.mutedContainer }]}
     >
-      <Text variant="caption" aria-live="polite" style={layoutStyles.fill}>
-        {undo.startedType ? t(`undo.started.${undo.startedType}`) : t('undo.stopped')}
+      <Text variant="caption" style={layoutStyles.fill}>
+        {message}
       </Text>
       <Button mode="text" icon="undo" label={t('undo.action')} onPress={onUndo} />
     </TapGuard>

@@ -1,23 +1,27 @@
 import { Mutex } from 'async-mutex';
 import MIGRATIONS from './migrations.js';
 
+// A commit is one append and one fsync. With the exclusive lock, WAL needs no shared memory.
+const CONNECTION_PRAGMAS = `
+  PRAGMA locking_mode = EXCLUSIVE;
+  PRAGMA journal_mode = WAL;
+  PRAGMA synchronous = FULL;
+`;
+
 /** One SQLite connection behind one queue: overlapping transactions would corrupt each other. */
 export default class LocalDatabase {
   #connection;
   #mutex = new Mutex();
 
+  /** @param {object} connection An expo-sqlite database. */
   constructor(connection) {
     this.#connection = connection;
   }
 
-  /**
-   * Opens the database and brings its schema up to date.
-   * @param {() => Promise<object>} openConnection Resolves with an expo-sqlite database.
-   */
-  static async open(openConnection) {
-    const database = new LocalDatabase(await openConnection());
-    await database.#migrate();
-    return database;
+  /** Configures the connection and brings the schema up to date. */
+  async initialize() {
+    await this.#connection.execAsync(CONNECTION_PRAGMAS);
+    await this.#migrate();
   }
 
   /** Runs `task(connection)` between transactions. */
