@@ -24,7 +24,7 @@ function getBoundaryWrites(entry, conflicts) {
 
 function getSplitWrites(entry, [conflict], createId) {
   const isInside = conflict.startAt < entry.startAt && getEnd(entry) < getEnd(conflict);
-  if (entry.type !== 'break' || conflict.type === 'break' || !isInside) {
+  if (entry.type === conflict.type || !isInside) {
     return null;
   }
   // The second part keeps the id, so that a running timer stays the same record on every phone.
@@ -90,15 +90,14 @@ export function planDelete(timesheet, segmentId) {
 }
 
 /**
- * Checks which of a colleague's segments can become the user's own entries.
+ * Checks which of a colleague's segments can become the user's own entries. A running one
+ * becomes the user's running timer.
  * @returns {{segment: object, violation: object | null}[]}
  */
 export function previewCopy({ segments, now }, colleagueSegments) {
   return sortByStart(colleagueSegments).map((segment) => ({
     segment,
-    violation: isOpen(segment)
-      ? { reason: 'still_running' }
-      : validateSegment(segment, segments, now),
+    violation: validateSegment(segment, segments, now),
   }));
 }
 

@@ -6,12 +6,7 @@ import {
   toTimeString,
 } from './calendar.js';
 import { HOUR_MS, MINUTE_MS } from './constants.js';
-import { findFreeIntervals } from './gaps.js';
 import { isOpen } from './segments.js';
-
-const DEFAULT_ENTRY_MS = HOUR_MS;
-const DEFAULT_ENTRY_LOOKBACK_MS = 24 * HOUR_MS;
-const MAX_DEFAULT_GAP_MS = 4 * HOUR_MS;
 
 const floorTo = (instant, unitMs) => Math.floor(instant / unitMs) * unitMs;
 const isSameMinute = (a, b) => floorTo(a, MINUTE_MS) === floorTo(b, MINUTE_MS);
@@ -97,12 +92,4 @@ export function resolveStartTime(running, time, userSegments) {
   return isSameMinute(startAt, running.startAt)
     ? running.startAt
     : snapStart(startAt, userSegments);
-}
-
-/** Suggests a new entry: the latest unrecorded interval, or its last hour if it is long. */
-export function suggestEntryInterval(userSegments, now) {
-  const lookback = { startAt: now - DEFAULT_ENTRY_LOOKBACK_MS, endAt: floorTo(now, MINUTE_MS) };
-  const { startAt, endAt } = findFreeIntervals(lookback, userSegments).at(-1) ?? lookback;
-  const isLong = endAt - startAt > MAX_DEFAULT_GAP_MS;
-  return { startAt: isLong ? floorTo(endAt, MINUTE_MS) - DEFAULT_ENTRY_MS : startAt, endAt };
 }

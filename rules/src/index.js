@@ -2,6 +2,7 @@
 export * from './calendar.js';
 export * from './constants.js';
 export * from './entries.js';
+export * from './entrySuggestion.js';
 export * from './entryTimes.js';
 export * from './finish.js';
 export * from './gaps.js';

@@ -84,7 +84,7 @@ export function planStart(timesheet, action) {
 /**
  * Plans moving the start of the running timer. The end of a touching previous segment moves along,
  * unless its order is read-only or nothing would remain of it: that is an `overlap`.
- * With `isReplacing`, the timer takes the place of all time after `startAt` instead.
+ * With `isReplacing`, a single overlapping segment is shortened or deleted instead.
  */
 export function planStartChange(timesheet, startAt, { isReplacing = false } = {}) {
   const { segments, editableOrderIds, now } = timesheet;
@@ -112,9 +112,10 @@ export function planStartChange(timesheet, startAt, { isReplacing = false } = {}
     ]);
   }
   const conflicts = findOverlaps(runningWrite.segment, segments);
-  if (!isReplacing && !conflicts.every(sharesBoundary)) {
+  const canReplace = conflicts.length === 1 && editableOrderIds.has(conflicts[0].workOrderId);
+  if (!(isReplacing && canReplace) && !conflicts.every(sharesBoundary)) {
     // The last conflict is the one that bounds the start.
-    return { reason: 'overlap', conflict: conflicts.at(-1) };
+    return { reason: 'overlap', conflict: conflicts.at(-1), canReplace };
   }
   return planWrites(timesheet, [...conflicts.map(endAtNewStart), runningWrite]);
 }

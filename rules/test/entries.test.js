@@ -87,6 +87,10 @@ describe('listOverlapFixes', () => {
     assert.deepEqual(getFixKinds(createSegment('break', '09:20', '09:35')), ['split']);
   });
 
+  test('offers a split for travel inside work', () => {
+    assert.deepEqual(getFixKinds(createSegment('travel', '09:20', '09:35')), ['split']);
+  });
+
   test('offers nothing for work inside work', () => {
     assert.deepEqual(getFixKinds(createSegment('work', '09:20', '09:35')), []);
   });
@@ -109,13 +113,14 @@ describe("copying a colleague's segments", () => {
     const reasons = previewCopy(timesheet, colleagueSegments).map(
       ({ violation }) => violation?.reason,
     );
-    assert.deepEqual(reasons, [undefined, 'overlap', 'still_running']);
+    assert.deepEqual(reasons, [undefined, 'overlap', undefined]);
   });
 
-  test('adds the others', () => {
+  test('adds the others, and a running one as the timer', () => {
     assert.deepEqual(formatPlan(timesheet, planCopy(timesheet, colleagueSegments)), [
       'travel 08:30–09:00',
       'work 09:00–10:00',
+      'break 11:00–',
     ]);
   });
 });

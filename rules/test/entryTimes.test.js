@@ -5,11 +5,11 @@ import {
   planEntry,
   resolveEntry,
   shiftDate,
-  suggestEntryInterval,
+  suggestEntry,
   toDateString,
   toEntryFields,
 } from '@sifon/rules';
-import { createSegment, createTimesheet, formatInterval, parseTime } from './fixtures.js';
+import { createSegment, createTimesheet, formatInterval, ORDER, parseTime } from './fixtures.js';
 
 const NEW_ENTRY = createSegment('work', '12:00', '13:00');
 
@@ -99,19 +99,41 @@ describe('hidden seconds', () => {
   });
 });
 
-describe('suggestEntryInterval at 11:00:30', () => {
-  const getSuggestion = (...segments) =>
-    formatInterval(suggestEntryInterval(segments, parseTime('11:00:30')));
+describe('suggestEntry at 11:00:30', () => {
+  function getSuggestion(segments, order = ORDER) {
+    const entry = suggestEntry(order, segments, parseTime('11:00:30'));
+    return `${toDateString(entry.startAt)} ${entry.type} ${formatInterval(entry)}`;
+  }
 
   test('is the last hour on an empty day', () => {
-    assert.equal(getSuggestion(), '10:00–11:00');
+    assert.equal(getSuggestion([]), '2027-01-07 work 10:00–11:00');
   });
 
   test('continues from the last stop', () => {
-    assert.equal(getSuggestion(createSegment('travel', '08:00', '08:30:40')), '08:30:40–11:00');
+    assert.equal(
+      getSuggestion([createSegment('travel', '08:00', '08:30:40')]),
+      '2027-01-07 work 08:30:40–11:00',
+    );
   });
 
-  test('lies before a running timer', () => {
-    assert.equal(getSuggestion(createSegment('work', '09:30', null)), '08:30–09:30');
+  test('is travel before running work', () => {
+    assert.equal(
+      getSuggestion([createSegment('work', '09:30', null)]),
+      '2027-01-07 travel 08:30–09:30',
+    );
+  });
+
+  test('is work inside travel that was never switched', () => {
+    assert.equal(
+      getSuggestion([createSegment('travel', '09:00', null)]),
+      '2027-01-07 work 10:00–11:00',
+    );
+  });
+
+  test("starts at the slot of yesterday's order", () => {
+    assert.equal(
+      getSuggestion([], { ...ORDER, date: '2027-01-06', slotStart: '14:00' }),
+      '2027-01-06 work 14:00–15:00',
+    );
   });
 });

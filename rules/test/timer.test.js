@@ -161,11 +161,20 @@ describe('planStartChange', () => {
     assert.deepEqual(planStartChange(timesheet, parseTime('09:00')), {
       reason: 'overlap',
       conflict: travel,
+      canReplace: true,
     });
   });
 
   test('removes the previous segment with isReplacing', () => {
     assert.deepEqual(getResult('08:50', { isReplacing: true }), ['work 08:50–']);
+  });
+
+  test('never replaces more than the one segment that it names', () => {
+    const segments = [createSegment('work', '08:00', '09:00'), travel, running];
+    const plan = planStartChange({ ...timesheet, segments }, parseTime('07:00'), {
+      isReplacing: true,
+    });
+    assert.deepEqual(plan, { reason: 'overlap', conflict: travel, canReplace: false });
   });
 
   test('does not shorten time on a finished order', () => {

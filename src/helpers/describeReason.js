@@ -3,13 +3,13 @@ import { isOpen, MAX_AMOUNT_CENTS, MAX_TEXT_LENGTH } from '@sifon/rules';
 const LIMITS = { maxAmountCents: MAX_AMOUNT_CENTS, maxLength: MAX_TEXT_LENGTH };
 
 /**
- * Words a reason from the rules, a form or the server.
+ * Returns the translated message for a reason from the rules, a form or the server.
  * @param {Function} t
  * @param {{reason: string, conflict?: object, time?: string}} rejection
  * @param {object} [orders] Orders by id, to name the order of `conflict`.
  */
 export default function describeReason(t, { reason, conflict, time }, orders = {}) {
-  if (reason !== 'overlap' || !conflict) {
+  if (!conflict) {
     return t([`reasons.${reason}`, 'reasons.unknown'], { ...LIMITS, time });
   }
   const { type, startAt, endAt, workOrderId } = conflict;

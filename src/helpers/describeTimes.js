@@ -15,7 +15,7 @@ export function describeSlot(t, { slotStart, slotEnd }) {
   return slotEnd ? t('slot.until', { slotEnd }) : t('slot.none');
 }
 
-/** Words "09:02 – 09:26", with the date if the interval starts on another day than `today`. */
+/** Returns "09:02 – 09:26", with the date if the interval starts on another day than `today`. */
 export function describeInterval(t, segment, today) {
   const { startAt, endAt } = segment;
   const context = getDateContext(startAt, today);

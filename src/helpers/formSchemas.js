@@ -1,7 +1,7 @@
 import { MAX_TEXT_LENGTH, parseAmount } from '@sifon/rules';
 import { object, string } from 'yup';
 
-// Each message is a reason that `describeReason` words.
+// Each message is a reason that `describeReason` translates.
 
 export const freeTextSchema = string().trim().max(MAX_TEXT_LENGTH, 'text_too_long');
 

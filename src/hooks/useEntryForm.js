@@ -4,10 +4,10 @@ import { useSession } from '../context/SessionContext.js';
 import { useMinuteClock } from './useClock.js';
 import useLeaveGuard from './useLeaveGuard.js';
 import useRunAction from './useRunAction.js';
-import { useOwnSegments } from './useWork.js';
+import { useOwnSegments } from './useWorkStore.js';
 
 /** The state and actions of the time entry editor, which opened with `initialSegment`. */
-export default function useEntryForm(initialSegment) {
+export default function useEntryForm(initialSegment, { isForReview }) {
   const { time } = useSession();
   const runAction = useRunAction();
   const ownSegments = useOwnSegments();
@@ -25,7 +25,7 @@ export default function useEntryForm(initialSegment) {
     : baseSegment;
   const fields = { ...toEntryFields(segment), ...edits };
   const resolved = resolveEntry(fields, segment, ownSegments);
-  const entry = resolved.segment;
+  const entry = resolved.segment && { ...resolved.segment, isForReview };
   const violation = entry ? time.validateEntry(entry) : resolved;
 
   async function runAndLeave(promise) {

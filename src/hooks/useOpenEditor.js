@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { suggestEntryInterval } from '@sifon/rules';
+import { suggestEntry } from '@sifon/rules';
 import { useSession } from '../context/SessionContext.js';
 
-/** Returns `openEditor(values)`. What `values` leaves out is filled in as for a new work entry. */
+/** Returns `openEditor(values)`. What `values` leaves out comes from `suggestEntry`. */
 export default function useOpenEditor(orderId) {
   const navigation = useNavigation();
   const { store } = useSession();
@@ -12,9 +12,8 @@ export default function useOpenEditor(orderId) {
     const segment = {
       id: createId(),
       workOrderId: orderId,
-      type: 'work',
       source: 'manual',
-      ...suggestEntryInterval(view.ownSegments, now),
+      ...suggestEntry(view.orders[orderId], view.ownSegments, now),
       ...values,
     };
     navigation.navigate('TimeEntry', { orderId, segment });

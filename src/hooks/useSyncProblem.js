@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { getDateContext } from '../helpers/describeTimes.js';
 import { useToday } from './useClock.js';
-import { useSyncedAt, useSyncStatus } from './useWork.js';
+import { useSyncedAt, useSyncStatus } from './useWorkStore.js';
 
-/** Returns why the last sync attempt failed, in words, or null if it did not. */
+/** Returns the translated cause of the last sync attempt's failure, or null if it succeeded. */
 export default function useSyncProblem() {
   const { t } = useTranslation();
   const status = useSyncStatus();

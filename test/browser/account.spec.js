@@ -172,3 +172,14 @@ test('the theme follows the device live', async ({ scenario }) => {
 
   await expect(card).toHaveCSS('background-color', 'rgb(24, 36, 46)');
 });
+
+test('signing out offline warns that signing in needs a connection', async ({ scenario }) => {
+  const phone = await scenario.signIn();
+  await phone.setOffline(true);
+  await expect(phone.getText('Offline')).toBeVisible();
+
+  await phone.tap('Instellingen');
+  await phone.tap('Afmelden');
+
+  await expect(phone.dialog).toContainText('Opnieuw aanmelden kan pas als je bereik hebt.');
+});

@@ -68,3 +68,13 @@ test('a second tab says that it cannot open the data, and opens it once the firs
 
   await expect(secondTab.getByTestId('order-card')).toHaveCount(3);
 });
+
+test('a skipped order is not offered as the next one', async ({ scenario }) => {
+  await scenario.insertSegment(scenario.orders[1], 'work', '09:00', '10:00');
+  const phone = await scenario.signIn();
+
+  await phone.openOrder(scenario.orders[1]);
+  await phone.finishOrder();
+
+  await expect(phone.getText('Garage Noord, Lochristi')).toBeVisible();
+});

@@ -80,7 +80,7 @@ test('a break inside work splits it', async ({ scenario }) => {
   await enterTimes('09:00', '09:15');
   await phone.tap('Pauze', 'radio');
 
-  await phone.tap('Splits het werk rond deze pauze en sla op');
+  await phone.tap('Splits het werk hierrond en sla op');
 
   await expectTimesheet(scenario, ['work 08:00–09:00', 'break 09:00–09:15', 'work 09:15–10:00']);
 });

@@ -85,3 +85,17 @@ test("a colleague's times are taken over, without those that overlap", async ({ 
 
   await expectTimesheet(scenario, ['work 07:00–08:10', 'work 08:30–10:00']);
 });
+
+test('a long gap warns on Finish and leads to the time log', async ({ scenario }) => {
+  const [order] = scenario.orders;
+  await scenario.insertSegment(order, 'break', '07:00', '07:20');
+  await scenario.insertSegment(order, 'work', '10:10', '10:20');
+  const phone = await scenario.signIn();
+  await phone.openOrder(order);
+
+  await phone.tap('Afwerken');
+  await expect(phone.getText('Vanaf 07:20 is 2:50 van je tijd niet geregistreerd.')).toBeVisible();
+  await phone.tap('Tijden nakijken');
+
+  await expect(phone.getControl('2:50 niet geregistreerd Invullen')).toBeVisible();
+});

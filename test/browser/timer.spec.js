@@ -168,7 +168,7 @@ test.describe('started earlier', () => {
   test('asks before it replaces the whole previous segment', async ({ scenario }) => {
     await phone.tap(/^30 min eerder/);
     await expect(phone.dialog).toContainText('Overlapt met je rit van 10:00 tot 10:25');
-    await phone.tap('Vervang al je tijd vanaf 09:55');
+    await phone.tap('Vervang die tijd en begin om 09:55');
 
     await expectTimesheet(scenario, ['work 09:55–']);
   });
@@ -196,4 +196,15 @@ test('signing out with a running timer offers to stop it', async ({ scenario }) 
 
   await expect(phone.getControl('Aanmelden')).toBeVisible();
   await expectTimesheet(scenario, ['work 10:00–10:30']);
+});
+
+test('undo does not appear where Stop was', async ({ scenario }) => {
+  const phone = await scenario.signIn();
+  await phone.tap('Rit starten');
+  const stopBox = await phone.getControl('Stop').boundingBox();
+
+  await phone.stopTimer();
+
+  const undoBox = await phone.getControl('Ongedaan maken').boundingBox();
+  expect(undoBox.y + undoBox.height).toBeLessThanOrEqual(stopBox.y);
 });

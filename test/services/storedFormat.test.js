@@ -80,7 +80,7 @@ test('a database of a newer release is refused and left unchanged', async (testC
 
 test('a first start that is killed before its COMMIT can be repeated', async (testContext) => {
   const phone = createPhone(testContext, '');
-  const killed = phone.killAfterStatements(3);
+  const killed = phone.killAfterStatements(4);
   createServices(phone.device);
   await killed;
   assert.equal(phone.device.sqliteDatabase.all('SELECT * FROM outbox').length, 0);

@@ -4,7 +4,7 @@ import { getDateContext } from '../../helpers/describeTimes.js';
 import IconLabel from '../atoms/IconLabel.jsx';
 import PendingLabel from './PendingLabel.jsx';
 
-/** Says whether the office has everything of `order`. "Received" is the server's word alone. */
+/** Shows that `order` has waiting writes, or else when the server received its finish. */
 export default function DeliveryStatus({ order }) {
   const { t } = useTranslation();
   if (order.isPending) {

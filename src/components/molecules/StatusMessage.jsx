@@ -4,7 +4,7 @@ import layoutStyles from '../../styles/layoutStyles.js';
 import Icon from '../atoms/Icon.jsx';
 import Text from '../atoms/Text.jsx';
 
-/** An empty, loading or error state. `children` is the way on. */
+/** An empty, loading or error state. `children` holds its action. */
 export default function StatusMessage({ icon, title, message, children }) {
   return (
     <View style={[layoutStyles.centered, styles.container]}>

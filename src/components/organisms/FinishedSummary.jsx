@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import Text from '../atoms/Text.jsx';
 import Callout from '../molecules/Callout.jsx';
 import DeliveryStatus from '../molecules/DeliveryStatus.jsx';
-import Section from '../molecules/Section.jsx';
 import PaymentSection from './PaymentSection.jsx';
+import RemarkSection from './RemarkSection.jsx';
 import TimeSection from './TimeSection.jsx';
 
 /** What was sent to the office for a finished order. */
@@ -16,11 +15,7 @@ export default function FinishedSummary({ order, userId, now }) {
       </Callout>
       <TimeSection segments={order.timeSegments} now={now} />
       <PaymentSection payment={order.payment} userId={userId} />
-      {Boolean(order.closingRemark) && (
-        <Section icon="message-text" title={t('order.closingRemark')}>
-          <Text selectable>{order.closingRemark}</Text>
-        </Section>
-      )}
+      <RemarkSection remark={order.closingRemark} />
     </>
   );
 }

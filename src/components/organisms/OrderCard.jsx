@@ -12,7 +12,7 @@ import Text from '../atoms/Text.jsx';
 import Touchable from '../atoms/Touchable.jsx';
 import DeliveryStatus from '../molecules/DeliveryStatus.jsx';
 
-/** A row of the schedule. With `isDateShown`, the date takes the place of the sequence number. */
+/** A row of the schedule. With `isDateShown`, the date replaces the sequence number. */
 function OrderCard({ order, isDateShown, onOpen }) {
   const { t, i18n } = useTranslation();
   const { colors } = useTheme();

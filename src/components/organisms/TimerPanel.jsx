@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { SPACING } from '../../core/theme.js';
 import { getDateContext } from '../../helpers/describeTimes.js';
+import { formatSeconds } from '../../helpers/format.js';
 import layoutStyles from '../../styles/layoutStyles.js';
 import Button from '../atoms/Button.jsx';
 import ElapsedTime from '../atoms/ElapsedTime.jsx';
@@ -51,9 +52,15 @@ export default function TimerPanel({ running, today, isForgotten, onStart, onSto
           />
         </View>
       ) : (
-        <Text variant="caption" color="muted">
-          {t('timer.idle')}
-        </Text>
+        // As high as a running timer, or Undo would move to where Stop was.
+        <View>
+          <Text variant="caption" color="muted">
+            {t('timer.idle')}
+          </Text>
+          <Text aria-hidden variant="display" color="muted">
+            {formatSeconds(0)}
+          </Text>
+        </View>
       )}
       <SegmentTypeTiles activeType={running?.type} onSelect={onStart} />
     </BottomPanel>

@@ -12,7 +12,7 @@ import Text from '../atoms/Text.jsx';
 export default function UndoBar({ undo, onUndo }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const message = undo.startedType ? t(`undo.started.${undo.startedType}`) : t('undo.stopped');
+  const message = t(`undo.messages.${undo.action}`);
   useAnnouncement(message);
 
   return (
@@ -23,7 +23,7 @@ export default function UndoBar({ undo, onUndo }) {
       <Text variant="caption" style={layoutStyles.fill}>
         {message}
       </Text>
-      <Button mode="text" icon="undo" label={t('undo.action')} onPress={onUndo} />
+      <Button mode="text" icon="undo" label={t(`undo.buttons.${undo.action}`)} onPress={onUndo} />
     </TapGuard>
   );
 }

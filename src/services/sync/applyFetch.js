@@ -1,4 +1,4 @@
-import { isFinished } from '@sifon/rules';
+import { isFinished, isOpen } from '@sifon/rules';
 import isEqual from 'fast-deep-equal';
 import buildView from '../work/buildView.js';
 import { addNotice, createOrderNotice } from '../work/notices.js';
@@ -23,31 +23,46 @@ export default function applyFetch({ records, user, now }, days, includedAcknowl
     ({ id }) => !fetchedOrderIds.has(id),
   );
 
-  // An order that left the schedule stays cached while local work refers to it.
+  // An order that left the schedule stays cached for the rest of that day, so that an open form can
+  // still be saved, and for as long as local work refers to it.
   const referencedOrderIds = new Set(
     [...ownSegments, ...records.outbox, ...acknowledgements, ...records.notices].map(
       ({ workOrderId }) => workOrderId,
     ),
   );
   const departedOrders = missingOrders
-    .filter((order) => order.date >= today || referencedOrderIds.has(order.id))
     .map((order) => ({
       ...order,
-      timeSegments: [],
+      // The user's own segments come with every fetch, and an open one would stay open here.
+      timeSegments: order.timeSegments.filter(
+        (segment) => segment.userId !== user.id && !isOpen(segment),
+      ),
       isDeparted: true,
+      departureDate: order.departureDate ?? today,
       isWithdrawn: order.isWithdrawn || order.date >= today,
-    }));
+    }))
+    .filter(
+      (order) =>
+        order.date >= today || order.departureDate === today || referencedOrderIds.has(order.id),
+    );
 
   const needsNotice = (order) => !order.isWithdrawn && !isFinished(order) && order.date >= today;
   const isRestored = ({ entity, workOrderId }) =>
     entity === 'order' &&
     fetchedOrderIds.has(workOrderId) &&
     !acknowledgements.some((acknowledgement) => acknowledgement.workOrderId === workOrderId);
+  const finishedOrderIds = new Set(
+    listFetchedOrders(days)
+      .filter(isFinished)
+      .map(({ id }) => id),
+  );
+  const isFinishedByColleague = ({ reason, workOrderId }) =>
+    reason === 'timer_running' && finishedOrderIds.has(workOrderId);
   const notices = missingOrders
     .filter(needsNotice)
     .map((order) => createOrderNotice({ workOrderId: order.id, customerName: order.customer.name }))
     .reduce(addNotice, records.notices)
-    .filter((notice) => !isRestored(notice));
+    .filter((notice) => !isRestored(notice) && !isFinishedByColleague(notice));
 
   const snapshot = { days, departedOrders };
   return {

@@ -2,8 +2,12 @@ import { validateSegment } from '@sifon/rules';
 import { isOpenSegmentWrite } from './notices.js';
 import { enqueueWrites } from './outbox.js';
 
-// A timer that was stopped after the refusal must not be reopened.
-function getCurrentPayload({ view }, notice) {
+// Since the refusal, the remark may have been edited or the timer stopped.
+function getCurrentPayload({ records, view }, notice) {
+  const draft = records.drafts.find(({ id }) => id === notice.recordId);
+  if (draft) {
+    return { ...notice.payload, closingRemark: draft.remark.trim() || null };
+  }
   const stored = view.ownSegments.find(({ id }) => id === notice.recordId);
   return stored && isOpenSegmentWrite(notice)
     ? { ...notice.payload, endAt: stored.endAt }

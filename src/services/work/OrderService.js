@@ -39,7 +39,7 @@ function createFinishWrite(orderId, remark) {
 function planFinish(context, { orderId, remark = '', stopTimer, realEnd }) {
   const { view, now } = context;
   const order = view.orders[orderId];
-  if (!order?.isListed) {
+  if (!order || order.isWithdrawn) {
     return { reason: 'order_changed' };
   }
   if (isFinished(order)) {

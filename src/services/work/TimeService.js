@@ -13,7 +13,7 @@ import {
 import { enqueuePlan, getTimesheet } from './outbox.js';
 
 // Undo is not offered if it would reopen a segment on a read-only order.
-function enqueueWithUndo(context, plan, startedType) {
+function enqueueWithUndo(context, plan, action) {
   const { view, now } = context;
   const result = enqueuePlan(context, plan);
   const isEditable = ({ segment }) => view.orders[segment.workOrderId]?.isEditable;
@@ -21,10 +21,17 @@ function enqueueWithUndo(context, plan, startedType) {
     return result;
   }
   const writes = invertWrites(view.ownSegments, plan.writes);
-  return { ...result, undo: { writes, startedType, createdAt: now } };
+  return { ...result, undo: { writes, action, createdAt: now } };
 }
 
-/** True while `undo` is on offer. */
+// An editor that was open when its order became read-only still saves, for the office to review.
+function allowEntryOrder(timesheet, { workOrderId, isForReview }) {
+  return isForReview
+    ? { ...timesheet, editableOrderIds: new Set([...timesheet.editableOrderIds, workOrderId]) }
+    : timesheet;
+}
+
+/** True within `UNDO_WINDOW_MS` of the action that created `undo`. */
 export const isUndoAvailable = (undo, now) =>
   undo !== null && Math.abs(now - undo.createdAt) < UNDO_WINDOW_MS;
 
@@ -43,7 +50,7 @@ export default class TimeService {
     return this.#store.update((context) => {
       const order = context.view.orders[orderId];
       if (!order?.isEditable) {
-        return { reason: order?.isListed ? 'order_finished' : 'order_changed' };
+        return { reason: order && !order.isWithdrawn ? 'order_finished' : 'order_changed' };
       }
       const action = { order, type, today: context.today, ...answers };
       return enqueueWithUndo(context, planStart(getTimesheet(context), action), type);
@@ -52,7 +59,11 @@ export default class TimeService {
 
   stopTimer({ realEnd } = {}) {
     return this.#store.update((context) =>
-      enqueueWithUndo(context, planStop(getTimesheet(context), { realEnd }), null),
+      enqueueWithUndo(
+        context,
+        planStop(getTimesheet(context), { realEnd }),
+        realEnd?.discard ? 'discard' : 'stop',
+      ),
     );
   }
 
@@ -69,7 +80,9 @@ export default class TimeService {
   }
 
   saveEntry(entry, fixKind) {
-    return this.#applyPlan((timesheet) => planEntry(timesheet, entry, fixKind));
+    return this.#applyPlan((timesheet) =>
+      planEntry(allowEntryOrder(timesheet, entry), entry, fixKind),
+    );
   }
 
   deleteEntry(segmentId) {
@@ -82,7 +95,7 @@ export default class TimeService {
 
   /** Returns why `saveEntry` would refuse `entry`, with the `fixes` for an overlap, or null. */
   validateEntry(entry) {
-    const timesheet = getTimesheet(this.#store.getContext());
+    const timesheet = allowEntryOrder(getTimesheet(this.#store.getContext()), entry);
     const plan = planEntry(timesheet, entry);
     if (plan.writes) {
       return null;

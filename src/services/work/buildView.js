@@ -3,7 +3,7 @@ import isEqual from 'fast-deep-equal';
 import { overlayAcknowledgement, overlayWrite } from './overlay.js';
 import { listFetchedOrders } from './snapshot.js';
 
-function createDraft({ days, departedOrders }) {
+function indexSnapshot({ days, departedOrders }) {
   const orders = new Map();
   const segments = new Map((days[0]?.ownSegments ?? []).map((segment) => [segment.id, segment]));
   for (const order of [...departedOrders, ...listFetchedOrders(days)]) {
@@ -23,25 +23,27 @@ const reuseIfEqual = (previous, next) => (isEqual(previous, next) ? previous : n
  */
 export default function buildView(records, user, previousView) {
   const { snapshot, acknowledgements, outbox, notices } = records;
-  const draft = createDraft(snapshot);
-  acknowledgements.forEach((item) => overlayAcknowledgement(draft, item, user));
+  const viewState = indexSnapshot(snapshot);
+  acknowledgements.forEach((item) => overlayAcknowledgement(viewState, item, user));
   notices
     .filter(({ isRunning }) => isRunning)
-    .forEach((item) => overlayWrite(draft, item, user, false));
-  outbox.forEach((item) => overlayWrite(draft, item, user, true));
+    .forEach((item) => overlayWrite(viewState, item, user, false));
+  outbox.forEach((item) => overlayWrite(viewState, item, user, true));
 
-  const segments = sortByStart(draft.segments.values());
-  segments.forEach((segment) => draft.orders.get(segment.workOrderId)?.timeSegments.push(segment));
+  const segments = sortByStart(viewState.segments.values());
+  segments.forEach((segment) =>
+    viewState.orders.get(segment.workOrderId)?.timeSegments.push(segment),
+  );
   const ownSegments = segments.filter((segment) => segment.userId === user.id);
 
   const unsettledOrderIds = new Set(
     [...outbox, ...acknowledgements, ...notices].map((item) => item.workOrderId),
   );
   const orders = {};
-  for (const order of draft.orders.values()) {
+  for (const order of viewState.orders.values()) {
     // The server omits a past order until it has the user's time on it.
     order.isListed = !order.isWithdrawn && (!order.isDeparted || unsettledOrderIds.has(order.id));
-    order.isEditable = order.isListed && !isFinished(order);
+    order.isEditable = !order.isWithdrawn && !isFinished(order);
     orders[order.id] = reuseIfEqual(previousView?.orders[order.id], order);
   }
 

@@ -1,7 +1,7 @@
 import { getFinishBlockers, isUnusuallyLong } from '@sifon/rules';
 
 /**
- * Sorts what stands in the way of finishing `order` into blockers and warnings.
+ * Returns the `blockers` and `warnings` for finishing `order`.
  * Offline, a colleague's timer is stale knowledge, so it only warns.
  */
 export default function checkFinish(order, { user, now, today, isOnline }) {

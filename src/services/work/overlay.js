@@ -1,16 +1,19 @@
 import { applySegmentWrite, isFinished, isOpen, mergeRemarks } from '@sifon/rules';
 
-// These functions mutate `draft`: `{ orders, segments }`, two maps by id that `buildView` owns.
+// These functions mutate `viewState`: `{ orders, segments }`, two maps by id owned by `buildView`.
 
-function overlaySegment(draft, item, user, isPending) {
+function overlaySegment(viewState, item, user, isPending) {
   if (item.op === 'delete') {
-    draft.segments.delete(item.recordId);
+    viewState.segments.delete(item.recordId);
     return;
   }
   const segment =
     item.result?.record ??
-    applySegmentWrite(draft.segments.get(item.recordId), { ...item.payload, id: item.recordId });
-  draft.segments.set(segment.id, {
+    applySegmentWrite(viewState.segments.get(item.recordId), {
+      ...item.payload,
+      id: item.recordId,
+    });
+  viewState.segments.set(segment.id, {
     ...segment,
     userId: user.id,
     userName: user.displayName,
@@ -46,23 +49,23 @@ function getOrderFields(order, item, user, isPending) {
 }
 
 /** Applies a write that is waiting or that the server stored. */
-export function overlayWrite(draft, item, user, isPending) {
+export function overlayWrite(viewState, item, user, isPending) {
   if (item.entity === 'time_segment') {
-    overlaySegment(draft, item, user, isPending);
+    overlaySegment(viewState, item, user, isPending);
   }
-  const order = draft.orders.get(item.workOrderId);
+  const order = viewState.orders.get(item.workOrderId);
   if (order) {
     Object.assign(order, getOrderFields(order, item, user, isPending), { isPending });
   }
 }
 
 /** Applies an answered write, and what the answer revealed about its order. */
-export function overlayAcknowledgement(draft, acknowledgement, user) {
+export function overlayAcknowledgement(viewState, acknowledgement, user) {
   const { isStored, reason } = acknowledgement.result;
   if (isStored) {
-    overlayWrite(draft, acknowledgement, user, false);
+    overlayWrite(viewState, acknowledgement, user, false);
   }
-  const order = draft.orders.get(acknowledgement.workOrderId);
+  const order = viewState.orders.get(acknowledgement.workOrderId);
   if (order && reason === 'order_changed') {
     order.isWithdrawn = true;
   }

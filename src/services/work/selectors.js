@@ -1,4 +1,11 @@
-import { getFinishBlockers, shiftDate, STILL_OPEN_DAYS } from '@sifon/rules';
+import {
+  canAppendRemark,
+  getFinishBlockers,
+  isFinished,
+  shiftDate,
+  STILL_OPEN_DAYS,
+  toDateString,
+} from '@sifon/rules';
 
 const compareOrders = (a, b) =>
   a.date === b.date ? a.sequence - b.sequence : Date.parse(a.date) - Date.parse(b.date);
@@ -7,6 +14,25 @@ const compareOrders = (a, b) =>
 export function selectDayOrders({ view }, date) {
   return Object.values(view.orders)
     .filter((order) => order.date === date && order.isListed)
+    .sort(compareOrders);
+}
+
+/** Returns the first editable order of `date` from the last one worked on, else a skipped one. */
+export function selectNextOrder(state, date) {
+  const orders = selectDayOrders(state, date);
+  const lastOrderId = state.view.ownSegments.at(-1)?.workOrderId;
+  const lastIndex = orders.findIndex(({ id }) => id === lastOrderId);
+  return (
+    orders.find((order, index) => order.isEditable && index >= lastIndex) ??
+    orders.find((order) => order.isEditable)
+  );
+}
+
+/** Lists past orders whose finish by `userId` the server received `today`. */
+export function selectPastOrdersReceived({ view }, today, userId) {
+  return Object.values(view.orders)
+    .filter((order) => order.date < today && isFinished(order) && order.finishedBy === userId)
+    .filter((order) => order.finishReceivedAt && toDateString(order.finishReceivedAt) === today)
     .sort(compareOrders);
 }
 
@@ -28,6 +54,13 @@ export function selectNotices({ records }, orderId) {
   return records.notices.filter(
     (notice) => !notice.isHidden && (!orderId || notice.workOrderId === orderId),
   );
+}
+
+/** Lists the remark drafts that a finished order lacks: all of them, or that of `orderId`. */
+export function selectUnsentRemarks({ records, view }, orderId) {
+  return records.drafts
+    .filter(({ id }) => view.orders[id] && (!orderId || id === orderId))
+    .filter(({ id, remark }) => canAppendRemark(view.orders[id], remark));
 }
 
 /**

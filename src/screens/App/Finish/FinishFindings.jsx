@@ -7,7 +7,7 @@ import useOpenEditor from '../../../hooks/useOpenEditor.js';
 import useRefresh from '../../../hooks/useRefresh.js';
 import useTimerActions from '../../../hooks/useTimerActions.js';
 
-/** What blocks sending and what deserves a second look, each with its fix. */
+/** The blockers and warnings of `useFinishCheck`, each with its fix. */
 export default function FinishFindings({ orderId, blockers, warnings, now, onStopAndSend }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -15,6 +15,10 @@ export default function FinishFindings({ orderId, blockers, warnings, now, onSto
   const openEditor = useOpenEditor(orderId);
   const { isRefreshing, startRefresh } = useRefresh();
 
+  const reviewTime = {
+    label: t('finish.fixes.reviewTime'),
+    onPress: () => navigation.navigate('TimeLog', { orderId }),
+  };
   const fixesByReason = {
     timer_running: [
       { label: t('finish.fixes.stopTimer'), onPress: stopTimer },
@@ -25,12 +29,8 @@ export default function FinishFindings({ orderId, blockers, warnings, now, onSto
     ],
     no_work_time: [{ label: t('finish.fixes.addWorkTime'), onPress: openEditor }],
     not_due: [{ label: t('order.backToSchedule'), onPress: () => navigation.popTo('Schedule') }],
-    unusually_long: [
-      {
-        label: t('finish.fixes.reviewTime'),
-        onPress: () => navigation.navigate('TimeLog', { orderId }),
-      },
-    ],
+    unusually_long: [reviewTime],
+    gap: [reviewTime],
     open_notice: [
       {
         label: t('finish.fixes.viewNotice'),
@@ -41,7 +41,7 @@ export default function FinishFindings({ orderId, blockers, warnings, now, onSto
 
   const renderFinding = ({ reason, segment }, tone, messageKey) => (
     <Callout
-      key={`${reason}:${segment?.id}`}
+      key={`${reason}:${segment?.userId}:${segment?.startAt}`}
       tone={tone}
       message={t(messageKey, {
         userName: segment?.userName,

@@ -7,6 +7,7 @@ import Text from '../../../components/atoms/Text.jsx';
 import TextField from '../../../components/atoms/TextField.jsx';
 import PaymentSection from '../../../components/organisms/PaymentSection.jsx';
 import RemarkPhrases from '../../../components/organisms/RemarkPhrases.jsx';
+import RemarkSection from '../../../components/organisms/RemarkSection.jsx';
 import TimeSection from '../../../components/organisms/TimeSection.jsx';
 import { useSession } from '../../../context/SessionContext.js';
 import { useRunTimerAction } from '../../../context/TimerControlsContext.js';
@@ -15,7 +16,7 @@ import { freeTextSchema } from '../../../helpers/formSchemas.js';
 import { useMinuteClock } from '../../../hooks/useClock.js';
 import useFinishCheck from '../../../hooks/useFinishCheck.js';
 import useRemarkDraft from '../../../hooks/useRemarkDraft.js';
-import { useRunningSegment } from '../../../hooks/useWork.js';
+import { useRunningSegment } from '../../../hooks/useWorkStore.js';
 import layoutStyles from '../../../styles/layoutStyles.js';
 import AppScreen from '../shared/AppScreen.jsx';
 import FinishFindings from './FinishFindings.jsx';
@@ -86,6 +87,7 @@ export default function FinishForm({ order, onSent }) {
         userId={user.id}
         onOpen={() => navigation.navigate('Payment', { orderId: order.id })}
       />
+      <RemarkSection remark={order.closingRemark} />
       <TextField
         multiline
         label={t('finish.remark')}

@@ -64,7 +64,7 @@ export default function PaymentForm({ order, initialPayment, isForReview }) {
       subtitle={order.customer.name}
       footer={<Button mode="contained" label={getSaveLabel(t, form.values)} onPress={handleSave} />}
     >
-      {isForReview && <Callout tone="warning" message={t('payment.forReview')} />}
+      {isForReview && <Callout tone="warning" message={t('order.forReview')} />}
       <TextField
         unit="€"
         autoFocus={!initialPayment}

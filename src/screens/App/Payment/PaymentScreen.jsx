@@ -21,7 +21,7 @@ export default function PaymentScreen({ order, route }) {
       <PaymentForm
         order={order}
         initialPayment={route.params.refusedPayment ?? payment}
-        isForReview={isReadOnly || !order.isListed}
+        isForReview={isReadOnly || order.isWithdrawn}
       />
     );
   }

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import Button from '../../../components/atoms/Button.jsx';
 import StatusMessage from '../../../components/molecules/StatusMessage.jsx';
 import { useDay } from '../../../hooks/useSchedule.js';
-import { useSyncStatus } from '../../../hooks/useWork.js';
+import { useSyncStatus } from '../../../hooks/useWorkStore.js';
 
 /** A day without rows: empty, still loading, or never fetched. */
 export default function EmptyDay({ date, onRefresh }) {

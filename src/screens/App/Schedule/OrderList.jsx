@@ -6,6 +6,7 @@ import { useDayOrders } from '../../../hooks/useSchedule.js';
 import layoutStyles from '../../../styles/layoutStyles.js';
 import Notices from '../shared/Notices.jsx';
 import EmptyDay from './EmptyDay.jsx';
+import PastOrderReceipts from './PastOrderReceipts.jsx';
 import StillOpenStrip from './StillOpenStrip.jsx';
 import TodayTotals from './TodayTotals.jsx';
 
@@ -35,6 +36,7 @@ export default function OrderList({ date, isToday, isRefreshing, onRefresh, onOp
         <View style={layoutStyles.column}>
           <Notices onNewNotice={() => list.current.scrollToOffset({ offset: 0 })} />
           {isToday && <TodayTotals today={date} />}
+          {isToday && <PastOrderReceipts today={date} />}
           {isToday && <StillOpenStrip today={date} onOpenOrder={onOpenOrder} />}
         </View>
       }

@@ -10,7 +10,7 @@ import { useToday } from '../../../hooks/useClock.js';
 import useRefresh from '../../../hooks/useRefresh.js';
 import { useDay, useDayProgress } from '../../../hooks/useSchedule.js';
 import useTimerActions from '../../../hooks/useTimerActions.js';
-import { useOrder, useRunningSegment } from '../../../hooks/useWork.js';
+import { useOrder, useRunningSegment } from '../../../hooks/useWorkStore.js';
 import ScreenFrame from '../shared/ScreenFrame.jsx';
 import OrderList from './OrderList.jsx';
 import SyncBanner from './SyncBanner.jsx';

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import IconLabel from '../../../components/atoms/IconLabel.jsx';
 import useSyncProblem from '../../../hooks/useSyncProblem.js';
-import { usePendingCount } from '../../../hooks/useWork.js';
+import { usePendingCount } from '../../../hooks/useWorkStore.js';
 import scheduleStyles from '../../../styles/scheduleStyles.js';
 
 export default function SyncBanner() {

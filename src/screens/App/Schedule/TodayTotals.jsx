@@ -2,7 +2,7 @@ import { getDateTotals } from '@sifon/rules';
 import Card from '../../../components/atoms/Card.jsx';
 import Totals from '../../../components/molecules/Totals.jsx';
 import { useMinuteClock } from '../../../hooks/useClock.js';
-import { useOwnSegments, useRunningSegment } from '../../../hooks/useWork.js';
+import { useOwnSegments, useRunningSegment } from '../../../hooks/useWorkStore.js';
 
 export default function TodayTotals({ today }) {
   const segments = useOwnSegments();

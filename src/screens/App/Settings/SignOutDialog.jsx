@@ -6,9 +6,9 @@ import Dialog from '../../../components/molecules/Dialog.jsx';
 import { useServices } from '../../../context/ServicesContext.js';
 import useRunAction from '../../../hooks/useRunAction.js';
 import useTimerActions from '../../../hooks/useTimerActions.js';
-import { usePendingCount, useRunningSegment } from '../../../hooks/useWork.js';
+import { usePendingCount, useRunningSegment, useSyncStatus } from '../../../hooks/useWorkStore.js';
 
-/** Warns about a running timer and waiting items, and signs out as soon as there are none. */
+/** Warns about a running timer, waiting items or being offline, and signs out once none applies. */
 export default function SignOutDialog({ onCancel }) {
   const { t } = useTranslation();
   const { account } = useServices();
@@ -16,7 +16,8 @@ export default function SignOutDialog({ onCancel }) {
   const { stopTimer } = useTimerActions();
   const running = useRunningSegment();
   const count = usePendingCount();
-  const needsWarning = running !== null || count > 0;
+  const isOffline = useSyncStatus() === 'offline';
+  const needsWarning = running !== null || count > 0 || isOffline;
 
   async function signOut() {
     const { isDone } = await runAction(account.signOut());
@@ -37,6 +38,7 @@ export default function SignOutDialog({ onCancel }) {
       <Dialog title={t('signOut.title')} onCancel={onCancel}>
         {running && <Text>{t('signOut.timerRunning')}</Text>}
         {count > 0 && <Text>{t('signOut.pendingItems', { count })}</Text>}
+        {isOffline && <Text>{t('signOut.offline')}</Text>}
         {running && <Button mode="contained" label={t('signOut.stopTimer')} onPress={stopTimer} />}
         <Button tone="error" label={t('signOut.confirm')} onPress={signOut} />
       </Dialog>

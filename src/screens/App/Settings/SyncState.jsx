@@ -5,7 +5,7 @@ import Card from '../../../components/atoms/Card.jsx';
 import IconLabel from '../../../components/atoms/IconLabel.jsx';
 import Text from '../../../components/atoms/Text.jsx';
 import useSyncProblem from '../../../hooks/useSyncProblem.js';
-import { usePendingCount, useSyncedAt } from '../../../hooks/useWork.js';
+import { usePendingCount, useSyncedAt } from '../../../hooks/useWorkStore.js';
 import layoutStyles from '../../../styles/layoutStyles.js';
 
 export default function SyncState() {

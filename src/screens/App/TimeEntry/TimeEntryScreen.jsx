@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Button from '../../../components/atoms/Button.jsx';
 import ErrorText from '../../../components/atoms/ErrorText.jsx';
+import Callout from '../../../components/molecules/Callout.jsx';
 import ConfirmDialog from '../../../components/molecules/ConfirmDialog.jsx';
 import DiscardChangesDialog from '../../../components/molecules/DiscardChangesDialog.jsx';
 import EntryFields from '../../../components/organisms/EntryFields.jsx';
@@ -10,14 +11,14 @@ import EntryViolation from '../../../components/organisms/EntryViolation.jsx';
 import { describeSegment } from '../../../helpers/describeTimes.js';
 import { useToday } from '../../../hooks/useClock.js';
 import useEntryForm from '../../../hooks/useEntryForm.js';
-import { useOrders } from '../../../hooks/useWork.js';
+import { useOrders } from '../../../hooks/useWorkStore.js';
 import layoutStyles from '../../../styles/layoutStyles.js';
 import AppScreen from '../shared/AppScreen.jsx';
 
 export default function TimeEntryScreen({ order, route }) {
   const { t } = useTranslation();
   const { segment } = route.params;
-  const form = useEntryForm(segment);
+  const form = useEntryForm(segment, { isForReview: !order.isEditable });
   const { entry, violation } = form;
   const orders = useOrders();
   const today = useToday();
@@ -38,7 +39,7 @@ export default function TimeEntryScreen({ order, route }) {
     <>
       <ErrorText message={wasSaveRefused && violation ? t('entry.notSaved') : null} />
       <View style={layoutStyles.wrappingRow}>
-        {form.isStored && (
+        {form.isStored && order.isEditable && (
           <Button
             tone="error"
             icon="delete"
@@ -63,6 +64,7 @@ export default function TimeEntryScreen({ order, route }) {
       scrollRef={scrollRef}
       footer={footer}
     >
+      {!order.isEditable && <Callout tone="warning" message={t('order.forReview')} />}
       <EntryFields
         fields={form.fields}
         entry={entry}

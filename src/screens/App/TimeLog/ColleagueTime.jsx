@@ -8,7 +8,7 @@ import SegmentRow from '../../../components/molecules/SegmentRow.jsx';
 import CopyTimesDialog from '../../../components/organisms/CopyTimesDialog.jsx';
 import { useSession } from '../../../context/SessionContext.js';
 import useRunAction from '../../../hooks/useRunAction.js';
-import { useOrders, useOwnSegments } from '../../../hooks/useWork.js';
+import { useOrders, useOwnSegments } from '../../../hooks/useWorkStore.js';
 
 /** A colleague's segments on an order, read-only, with the offer to take them over. */
 export default function ColleagueTime({ colleague: { userName, segments }, canCopy, now }) {

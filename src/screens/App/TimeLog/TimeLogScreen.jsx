@@ -11,7 +11,7 @@ import Totals from '../../../components/molecules/Totals.jsx';
 import { useSession } from '../../../context/SessionContext.js';
 import { useMinuteClock } from '../../../hooks/useClock.js';
 import useOpenEditor from '../../../hooks/useOpenEditor.js';
-import { useOwnSegments, useRunningSegment } from '../../../hooks/useWork.js';
+import { useOwnSegments, useRunningSegment } from '../../../hooks/useWorkStore.js';
 import AppScreen from '../shared/AppScreen.jsx';
 import ColleagueTime from './ColleagueTime.jsx';
 

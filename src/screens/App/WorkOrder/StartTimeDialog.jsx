@@ -8,7 +8,7 @@ import { useSession } from '../../../context/SessionContext.js';
 import describeReason from '../../../helpers/describeReason.js';
 import usePicker from '../../../hooks/usePicker.jsx';
 import useRunAction from '../../../hooks/useRunAction.js';
-import { useOrders, useOwnSegments } from '../../../hooks/useWork.js';
+import { useOrders, useOwnSegments } from '../../../hooks/useWorkStore.js';
 
 const EARLIER_MINUTES = [5, 15, 30];
 
@@ -53,7 +53,7 @@ export default function StartTimeDialog({ running, onClose }) {
                 label: t('entry.fixes.trimStart', { startAt: earliestStartAt }),
                 onPress: () => changeStart(earliestStartAt),
               },
-              orders[violation.conflict?.workOrderId]?.isEditable && {
+              violation.canReplace && {
                 label: t('startTime.replace', { startAt: violation.startAt }),
                 onPress: () => changeStart(violation.startAt, { isReplacing: true }),
               },

@@ -14,7 +14,7 @@ import { describeSlot } from '../../../helpers/describeTimes.js';
 import { formatAmount, formatMinutes, joinParts } from '../../../helpers/format.js';
 import { useMinuteClock } from '../../../hooks/useClock.js';
 import useContactActions from '../../../hooks/useContactActions.js';
-import { useRunningSegment } from '../../../hooks/useWork.js';
+import { useRunningSegment } from '../../../hooks/useWorkStore.js';
 import AppScreen from '../shared/AppScreen.jsx';
 import Notices from '../shared/Notices.jsx';
 import OrderTimer from './OrderTimer.jsx';
@@ -48,7 +48,7 @@ export default function WorkOrderScreen({ order, navigation }) {
     >
       <Notices orderId={order.id} onNewNotice={() => scrollRef.current.scrollTo({ y: 0 })} />
       {isFinished(order) && <FinishedSummary order={order} userId={user.id} now={now} />}
-      {!isFinished(order) && !order.isListed && (
+      {!isFinished(order) && order.isWithdrawn && (
         <Callout tone="primary" message={t('order.notScheduled')} />
       )}
       <CustomerSection order={order} onRoute={contact.openRoute} onCall={contact.callCustomer} />

@@ -6,11 +6,12 @@ import { useToday } from '../../../hooks/useClock.js';
 import { useBlockingUserNames, useNotices } from '../../../hooks/useNotices.js';
 import useOpenEditor from '../../../hooks/useOpenEditor.js';
 import useRunAction from '../../../hooks/useRunAction.js';
-import { useOrder } from '../../../hooks/useWork.js';
+import { useOrder } from '../../../hooks/useWorkStore.js';
+import UnsentRemarks from './UnsentRemarks.jsx';
 
 function Notice({ notice }) {
   const navigation = useNavigation();
-  const { notices } = useSession();
+  const { user, notices } = useSession();
   const runAction = useRunAction();
   const today = useToday();
   const { workOrderId: orderId } = notice;
@@ -18,6 +19,8 @@ function Notice({ notice }) {
   const openEditor = useOpenEditor(orderId);
   const blockingUserNames = useBlockingUserNames(notice);
 
+  const hasColleaguePayment = order?.payment && order.payment.recordedBy !== user.id;
+  const canCorrect = order?.isEditable && !(notice.entity === 'payment' && hasColleaguePayment);
   const corrections = {
     time_segment: () => openEditor(notices.getSegmentToCorrect(notice)),
     payment: () => navigation.navigate('Payment', { orderId, refusedPayment: notice.payload }),
@@ -29,7 +32,7 @@ function Notice({ notice }) {
       notice={notice}
       blockingUserNames={blockingUserNames}
       today={today}
-      onCorrect={order?.isEditable ? corrections[notice.entity] : undefined}
+      onCorrect={canCorrect ? corrections[notice.entity] : undefined}
       onResend={() => runAction(notices.resendNotice(notice.id))}
       onDismiss={() => runAction(notices.dismissNotice(notice.id))}
     />
@@ -48,5 +51,12 @@ export default function Notices({ orderId, onNewNotice }) {
     previousCount.current = notices.length;
   });
 
-  return notices.map((notice) => <Notice key={notice.id} notice={notice} />);
+  return (
+    <>
+      {notices.map((notice) => (
+        <Notice key={notice.id} notice={notice} />
+      ))}
+      <UnsentRemarks orderId={orderId} />
+    </>
+  );
 }

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import RunningTimerBar from '../../../components/organisms/RunningTimerBar.jsx';
 import { useIsForgotten } from '../../../hooks/useClock.js';
 import useTimerActions from '../../../hooks/useTimerActions.js';
-import { useOrder } from '../../../hooks/useWork.js';
+import { useOrder } from '../../../hooks/useWorkStore.js';
 
 export default function RunningTimer({ running }) {
   const navigation = useNavigation();

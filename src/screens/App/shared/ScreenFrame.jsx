@@ -4,7 +4,7 @@ import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import FixedArea from '../../../components/atoms/FixedArea.jsx';
 import TapGuard from '../../../components/atoms/TapGuard.jsx';
-import { useRunningSegment } from '../../../hooks/useWork.js';
+import { useRunningSegment } from '../../../hooks/useWorkStore.js';
 import layoutStyles from '../../../styles/layoutStyles.js';
 import RunningTimer from './RunningTimer.jsx';
 import UndoOffer from './UndoOffer.jsx';

@@ -5,7 +5,7 @@ import TimerEndDialog from '../../../components/organisms/TimerEndDialog.jsx';
 import { TimerControlsContext } from '../../../context/TimerControlsContext.js';
 import { useMinuteClock } from '../../../hooks/useClock.js';
 import useTimerPrompt from '../../../hooks/useTimerPrompt.js';
-import { useOrder, useRunningSegment } from '../../../hooks/useWork.js';
+import { useOrder, useRunningSegment } from '../../../hooks/useWorkStore.js';
 
 function RunningTimerQuestion({ question, onAnswer, onCancel }) {
   const { t } = useTranslation();

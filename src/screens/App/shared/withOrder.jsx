@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import Button from '../../../components/atoms/Button.jsx';
 import StatusMessage from '../../../components/molecules/StatusMessage.jsx';
-import { useOrder } from '../../../hooks/useWork.js';
+import { useOrder } from '../../../hooks/useWorkStore.js';
 import AppScreen from './AppScreen.jsx';
 
 /** Gives `Screen` the `order` of its route, or shows a way back once that is no longer cached. */

@@ -26,7 +26,7 @@ function subscribeScreen(state, navigation, onChange) {
 }
 
 /** Selects from the user's local data, and renders again only when the selection changes. */
-export function useWork(select) {
+export function useWorkStore(select) {
   const { state } = useSession().store;
   // Undefined outside a screen, as in the timer's dialogs.
   const navigation = useContext(NavigationContext);
@@ -39,17 +39,17 @@ export function useWork(select) {
   return useSyncExternalStore(subscribe, () => selectShallow(state.getState()));
 }
 
-export const useOrders = () => useWork(({ view }) => view.orders);
+export const useOrders = () => useWorkStore(({ view }) => view.orders);
 
-export const useOrder = (orderId) => useWork(({ view }) => view.orders[orderId]);
+export const useOrder = (orderId) => useWorkStore(({ view }) => view.orders[orderId]);
 
-export const useRunningSegment = () => useWork(({ view }) => view.running);
+export const useRunningSegment = () => useWorkStore(({ view }) => view.running);
 
-export const useOwnSegments = () => useWork(({ view }) => view.ownSegments);
+export const useOwnSegments = () => useWorkStore(({ view }) => view.ownSegments);
 
-export const usePendingCount = () => useWork(({ records }) => records.outbox.length);
+export const usePendingCount = () => useWorkStore(({ records }) => records.outbox.length);
 
-export const useSyncedAt = () => useWork(({ records }) => records.syncedAt);
+export const useSyncedAt = () => useWorkStore(({ records }) => records.syncedAt);
 
 /** Returns `unknown`, `online`, `offline` or `storage_error`. */
 export const useSyncStatus = () => useStore(useSession().sync.state, (state) => state.status);
