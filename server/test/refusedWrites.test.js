@@ -93,3 +93,35 @@ test("a colleague's finish does not resolve a refused remark", async ({
   await completeOrder(colleague);
   assertRows(await selectRows('refused_writes'), [{ resolved_at: null }]);
 });
+
+test('a refused payment that is sent again is in the review queue once', async ({
+  worker,
+  colleague,
+  selectRows,
+}) => {
+  assertOk(await colleague.putPayment());
+  const id = randomUUID();
+  await worker.putPayment({ id });
+  await worker.putPayment({ id });
+  assertRows(await selectRows('refused_writes'), [{ record_id: id }, { record_id: id }]);
+  assertRows(await selectRows('review_queue'), [{ record_id: id }]);
+});
+
+for (const closingRemark of [null, 'Klaar']) {
+  test(`after a colleague finishes, a refused finish with remark ${closingRemark} needs review only for its remark`, async ({
+    worker,
+    colleague,
+    selectRows,
+  }) => {
+    const { id } = assertOk(await colleague.putSegment({ endAt: null }));
+    assertError(await worker.finishOrder({ closingRemark }), 409, 'timer_running');
+    assertOk(await colleague.putSegment({ id }));
+    assertOk(await colleague.finishOrder());
+    assertRows(await selectRows('finished_orders'), [{ needs_review: closingRemark !== null }]);
+  });
+}
+
+test('a segment without endAt is refused, not reopened', async ({ worker }) => {
+  const { id } = assertOk(await worker.putSegment());
+  assertError(await worker.putSegment({ id, endAt: undefined }), 422, 'invalid');
+});

@@ -5,7 +5,7 @@ import { ApiError } from '../ApiError.js';
 import { formatInstant } from '../clock.js';
 import { AccessToken, Account, Credential, Session, User } from '../entities/index.js';
 import { verifyPassword } from './passwords.js';
-import { generateToken, hashToken } from './tokens.js';
+import { generateToken, computeSha256 } from './tokens.js';
 
 const ACCESS_TOKEN_LIFETIME_MS = HOUR_MS;
 const SESSION_IDLE_TIMEOUT_MS = 60 * 24 * HOUR_MS;
@@ -53,7 +53,10 @@ export class AuthService {
   refreshSession(refreshToken) {
     return this.dataSource.transaction(async (manager) => {
       const session = await manager.findOne(Session, {
-        where: { refreshTokenHash: hashToken(refreshToken), expiresAt: MoreThan(this.clock.now()) },
+        where: {
+          refreshTokenHash: computeSha256(refreshToken),
+          expiresAt: MoreThan(this.clock.now()),
+        },
         lock: { mode: 'pessimistic_write' },
       });
       if (!session) {
@@ -65,7 +68,9 @@ export class AuthService {
 
   /** Ends the session of `refreshToken`, if it exists. */
   async signOut(refreshToken) {
-    await this.dataSource.manager.delete(Session, { refreshTokenHash: hashToken(refreshToken) });
+    await this.dataSource.manager.delete(Session, {
+      refreshTokenHash: computeSha256(refreshToken),
+    });
   }
 
   /**
@@ -74,7 +79,7 @@ export class AuthService {
    */
   async findCaller(accessToken, requestedTimeZone) {
     const [caller] = await this.dataSource.query('SELECT * FROM sifon.find_caller($1, $2, $3)', [
-      hashToken(accessToken),
+      computeSha256(accessToken),
       formatInstant(this.clock.now()),
       requestedTimeZone,
     ]);
@@ -95,14 +100,14 @@ export class AuthService {
     const session = {
       id,
       userId,
-      refreshTokenHash: hashToken(refreshToken),
+      refreshTokenHash: computeSha256(refreshToken),
       expiresAt: now + SESSION_IDLE_TIMEOUT_MS,
     };
     await manager.upsert(Session, session, ['id']);
 
     const accessToken = generateToken();
     await manager.insert(AccessToken, {
-      tokenHash: hashToken(accessToken),
+      tokenHash: computeSha256(accessToken),
       sessionId: id,
       expiresAt: now + ACCESS_TOKEN_LIFETIME_MS,
     });

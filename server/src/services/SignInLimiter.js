@@ -1,13 +1,13 @@
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import { ApiError } from '../ApiError.js';
-import { hashToken } from './tokens.js';
+import { computeSha256 } from './tokens.js';
 
 const WINDOW_SECONDS = 15 * 60;
 const MAX_FAILURES_PER_ACCOUNT = 10;
 const MAX_FAILURES_PER_ADDRESS = 100;
 
 // Hashing bounds the key's length and keeps mistyped input out of the database.
-const createKey = (text) => hashToken(text).toString('hex');
+const createKey = (text) => computeSha256(text).toString('hex');
 
 async function consumeAttempt(limiter, key) {
   try {

@@ -3,7 +3,7 @@ import { IsNull } from 'typeorm';
 import { ApiError } from '../ApiError.js';
 import { RefusedWrite, StoredResponse } from '../entities/index.js';
 import { parseUuid } from '../validation/fields.js';
-import { hashToken } from './tokens.js';
+import { computeSha256 } from './tokens.js';
 
 const RESPONSE_RETENTION_MS = 180 * 24 * HOUR_MS;
 
@@ -60,7 +60,7 @@ async function applyOrRefuse(operation, context, { hasRefusals }) {
 
 async function applyOnce(operation, context, idempotencyKey) {
   const { manager, caller, now } = context;
-  const keyHash = idempotencyKey ? hashToken(idempotencyKey) : null;
+  const keyHash = idempotencyKey ? computeSha256(idempotencyKey) : null;
   const workOrderId = await operation.findWorkOrderId(context);
   const [{ storedResponse, hasRefusals, workOrder }] = await manager.query(
     'SELECT * FROM sifon.begin_write($1, $2, $3, $4)',

@@ -4,4 +4,4 @@ import { hash, randomBytes } from 'node:crypto';
 export const generateToken = () => randomBytes(32).toString('base64url');
 
 /** Returns the SHA-256 digest under which a token or key is stored. */
-export const hashToken = (token) => hash('sha256', token, 'buffer');
+export const computeSha256 = (text) => hash('sha256', text, 'buffer');

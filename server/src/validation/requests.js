@@ -23,7 +23,7 @@ const segmentSchema = writeSchema.shape({
   workOrderId: uuidField,
   type: defineEnumField(SEGMENT_TYPES),
   startAt: instantField,
-  endAt: instantField.notRequired(),
+  endAt: instantField.nullable(),
   source: defineEnumField(SEGMENT_SOURCES),
   stop: booleanField.notRequired(),
 });

@@ -86,3 +86,30 @@ FOR EACH ROW WHEN (NEW.late) EXECUTE FUNCTION sifon.notify_record('late', 'user_
 
 CREATE TRIGGER notify_refused AFTER INSERT ON refused_writes
 FOR EACH ROW EXECUTE FUNCTION sifon.notify_record('refused', 'user_id');
+
+-- "Send again" repeats a body, and the review queue must show its cash or hours only once.
+CREATE FUNCTION sifon.resolve_repeated_refusals() RETURNS trigger
+LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+BEGIN
+  UPDATE refused_writes SET resolved_at = NEW.received_at
+  WHERE resolved_at IS NULL AND user_id = NEW.user_id AND record_id = NEW.record_id
+    AND entity = NEW.entity AND payload = NEW.payload;
+  RETURN NEW;
+END $$;
+
+CREATE TRIGGER resolve_repeated_refusals BEFORE INSERT ON refused_writes
+FOR EACH ROW EXECUTE FUNCTION sifon.resolve_repeated_refusals();
+
+-- Once an order is finished, a refused finish without a remark holds nothing to review.
+CREATE FUNCTION sifon.resolve_refused_finishes() RETURNS trigger
+LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+BEGIN
+  UPDATE refused_writes SET resolved_at = coalesce(NEW.finish_received_at, now())
+  WHERE resolved_at IS NULL AND work_order_id = NEW.id AND entity = 'finish'
+    AND reason = 'timer_running' AND coalesce(payload ->> 'closingRemark', '') = '';
+  RETURN NULL;
+END $$;
+
+CREATE TRIGGER resolve_refused_finishes AFTER UPDATE OF status ON work_orders
+FOR EACH ROW WHEN (NEW.status = 'finished' AND OLD.status <> 'finished')
+EXECUTE FUNCTION sifon.resolve_refused_finishes();
