@@ -43,7 +43,8 @@ function assertRefused({ entity, recordId, userId, values }, refusals) {
  */
 export default class Ledger {
   writes = [];
-  dismissedIds = new Set();
+  /** The refused writes whose notice may be gone. */
+  settledIds = new Set();
   repeatCount = 0;
 
   /** Records the outbox `items` that one tap on `phone` added. */
@@ -85,6 +86,14 @@ export default class Ledger {
       'A write changed another record',
     );
     write.outcome = { stored };
+  }
+
+  /** Settles each finish that a timer blocked once its order is finished after all. */
+  recordServerState({ records }) {
+    this.writes
+      .filter(({ outcome }) => outcome?.refusal?.reason === 'timer_running')
+      .filter(({ recordId }) => records.finish[recordId].isFinished)
+      .forEach(({ id }) => this.settledIds.add(id));
   }
 
   /** Groups the writes by record, each group in the order of saving. */

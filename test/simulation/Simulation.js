@@ -98,7 +98,7 @@ export default class Simulation {
       assert.ok(items.some(hasValues), `${step.action} succeeded without queuing its values`);
     }
     this.ledger.recordSave(phone, items);
-    this.ledger.dismissedIds.add(tap.dismissedId);
+    this.ledger.settledIds.add(tap.dismissedId);
   }
 
   // No tap and no system event follows: the backoff alone must drain each outbox.
@@ -154,6 +154,7 @@ export default class Simulation {
 
   async #updateServerState() {
     this.#serverState = await readServerState(this.#backend.office, this.#workplace);
+    this.ledger.recordServerState(this.#serverState);
   }
 
   async #signInIfNeeded(phone) {

@@ -49,7 +49,7 @@ export function assertRefusalsHaveNotices(ledger, phone) {
     ledger.writes.filter((write) => write.phone === phone),
   )) {
     const [last, previous] = writes.toReversed();
-    const isUnanswered = (write) => write?.outcome.refusal && !ledger.dismissedIds.has(write.id);
+    const isUnanswered = (write) => write?.outcome.refusal && !ledger.settledIds.has(write.id);
     if (isUnanswered(last)) {
       assert.ok(noticeIds.includes(last.id), 'A refused write has no notice');
     } else if (
