@@ -5,7 +5,7 @@ import { MaxFontScaleContext } from '../../context/MaxFontScaleContext.js';
 import { FONTS } from '../../core/theme.js';
 
 // Text that is large already grows less with the device's text size, so that figures stay whole.
-const MAX_FONT_SCALES = { display: 1.15, figure: 1.3, title: 1.3, tile: 1.3 };
+const MAX_FONT_SCALES = { display: 1, figure: 1.3, title: 1.3, tile: 1.3 };
 
 /** `variant` is a key of the styles below, and `color` a key of the theme's colours. */
 function Text({ variant = 'body', color = 'text', style, ...props }) {

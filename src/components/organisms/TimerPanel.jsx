@@ -41,7 +41,7 @@ export default function TimerPanel({ running, today, isForgotten, onStart, onSto
               </Text>
               <Icon name="pencil" color="muted" size={16} />
             </View>
-            <ElapsedTime startAt={running.startAt} variant="display" />
+            <ElapsedTime startAt={running.startAt} variant={isForgotten ? 'figure' : 'display'} />
           </Touchable>
           <Button
             tone="error"
