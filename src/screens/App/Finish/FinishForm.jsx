@@ -18,7 +18,7 @@ import useFinishCheck from '../../../hooks/useFinishCheck.js';
 import useRemarkDraft from '../../../hooks/useRemarkDraft.js';
 import { useRunningSegment } from '../../../hooks/useWorkStore.js';
 import layoutStyles from '../../../styles/layoutStyles.js';
-import AppScreen from '../shared/AppScreen.jsx';
+import AppScreen from '../common/AppScreen.jsx';
 import FinishFindings from './FinishFindings.jsx';
 
 export default function FinishForm({ order, onSent }) {

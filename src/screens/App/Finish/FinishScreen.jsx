@@ -2,8 +2,8 @@ import { isFinished } from '@sifon/rules';
 import { useTranslation } from 'react-i18next';
 import Button from '../../../components/atoms/Button.jsx';
 import Callout from '../../../components/molecules/Callout.jsx';
-import AppScreen from '../shared/AppScreen.jsx';
-import UnsentRemarks from '../shared/UnsentRemarks.jsx';
+import AppScreen from '../common/AppScreen.jsx';
+import UnsentRemarks from '../common/UnsentRemarks.jsx';
 import FinishForm from './FinishForm.jsx';
 
 export default function FinishScreen({ order, navigation }) {

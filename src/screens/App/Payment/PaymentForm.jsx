@@ -14,7 +14,7 @@ import { paymentSchema } from '../../../helpers/formSchemas.js';
 import useFieldError from '../../../hooks/useFieldError.js';
 import useLeaveGuard from '../../../hooks/useLeaveGuard.js';
 import useRunAction from '../../../hooks/useRunAction.js';
-import AppScreen from '../shared/AppScreen.jsx';
+import AppScreen from '../common/AppScreen.jsx';
 
 function getSaveLabel(t, { amount, method }) {
   const { amountCents } = parseAmount(amount);

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import Callout from '../../../components/molecules/Callout.jsx';
 import PaymentSection from '../../../components/organisms/PaymentSection.jsx';
 import { useSession } from '../../../context/SessionContext.js';
-import AppScreen from '../shared/AppScreen.jsx';
+import AppScreen from '../common/AppScreen.jsx';
 import PaymentForm from './PaymentForm.jsx';
 
 export default function PaymentScreen({ order, route }) {

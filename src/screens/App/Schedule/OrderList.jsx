@@ -4,7 +4,7 @@ import { useTheme } from 'react-native-paper';
 import OrderCard from '../../../components/organisms/OrderCard.jsx';
 import { useDayOrders } from '../../../hooks/useSchedule.js';
 import layoutStyles from '../../../styles/layoutStyles.js';
-import Notices from '../shared/Notices.jsx';
+import Notices from '../common/Notices.jsx';
 import EmptyDay from './EmptyDay.jsx';
 import PastOrderReceipts from './PastOrderReceipts.jsx';
 import StillOpenStrip from './StillOpenStrip.jsx';

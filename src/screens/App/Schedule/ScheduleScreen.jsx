@@ -11,7 +11,7 @@ import useRefresh from '../../../hooks/useRefresh.js';
 import { useDay, useDayProgress } from '../../../hooks/useSchedule.js';
 import useTimerActions from '../../../hooks/useTimerActions.js';
 import { useOrder, useRunningSegment } from '../../../hooks/useWorkStore.js';
-import ScreenFrame from '../shared/ScreenFrame.jsx';
+import ScreenFrame from '../common/ScreenFrame.jsx';
 import OrderList from './OrderList.jsx';
 import SyncBanner from './SyncBanner.jsx';
 

@@ -17,7 +17,7 @@ import useRunAction from '../../../hooks/useRunAction.js';
 import { useDay } from '../../../hooks/useSchedule.js';
 import layoutStyles from '../../../styles/layoutStyles.js';
 import settingsStyles from '../../../styles/settingsStyles.js';
-import AppScreen from '../shared/AppScreen.jsx';
+import AppScreen from '../common/AppScreen.jsx';
 import SignOutDialog from './SignOutDialog.jsx';
 import SyncState from './SyncState.jsx';
 

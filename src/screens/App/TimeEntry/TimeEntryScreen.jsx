@@ -13,7 +13,7 @@ import { useToday } from '../../../hooks/useClock.js';
 import useEntryForm from '../../../hooks/useEntryForm.js';
 import { useOrders } from '../../../hooks/useWorkStore.js';
 import layoutStyles from '../../../styles/layoutStyles.js';
-import AppScreen from '../shared/AppScreen.jsx';
+import AppScreen from '../common/AppScreen.jsx';
 
 export default function TimeEntryScreen({ order, route }) {
   const { t } = useTranslation();

@@ -12,7 +12,7 @@ import { useSession } from '../../../context/SessionContext.js';
 import { useMinuteClock } from '../../../hooks/useClock.js';
 import useOpenEditor from '../../../hooks/useOpenEditor.js';
 import { useOwnSegments, useRunningSegment } from '../../../hooks/useWorkStore.js';
-import AppScreen from '../shared/AppScreen.jsx';
+import AppScreen from '../common/AppScreen.jsx';
 import ColleagueTime from './ColleagueTime.jsx';
 
 export default function TimeLogScreen({ order }) {

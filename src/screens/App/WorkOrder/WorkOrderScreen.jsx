@@ -15,8 +15,8 @@ import { formatAmount, formatMinutes, joinParts } from '../../../helpers/format.
 import { useMinuteClock } from '../../../hooks/useClock.js';
 import useContactActions from '../../../hooks/useContactActions.js';
 import { useRunningSegment } from '../../../hooks/useWorkStore.js';
-import AppScreen from '../shared/AppScreen.jsx';
-import Notices from '../shared/Notices.jsx';
+import AppScreen from '../common/AppScreen.jsx';
+import Notices from '../common/Notices.jsx';
 import OrderTimer from './OrderTimer.jsx';
 
 export default function WorkOrderScreen({ order, navigation }) {
