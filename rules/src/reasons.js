@@ -7,6 +7,7 @@ export const REASON_STATUS = {
   not_found: 404,
   overlap: 409,
   timer_already_running: 409,
+  timer_discarded: 409,
   payment_exists: 409,
   not_author: 409,
   timer_running: 409,

@@ -8,6 +8,7 @@ const DEFAULT_MESSAGES = {
   not_found: 'No route matches this method and path.',
   overlap: 'The segment overlaps another segment of this user.',
   timer_already_running: 'This user already has an open segment.',
+  timer_discarded: 'The segment was deleted, and a write with stop: true does not restore it.',
   payment_exists: 'The order already has a payment with another id.',
   not_author: 'The record belongs to another user.',
   timer_running: 'The order has an open segment.',

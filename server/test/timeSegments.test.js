@@ -192,6 +192,17 @@ test('a PUT restores a deleted segment', async ({ worker, selectRows }) => {
   assertRows(await selectRows('time_segments'), [{ deleted: false }]);
 });
 
+test('a stop does not restore a discarded timer, and is kept for review', async ({
+  worker,
+  selectRows,
+}) => {
+  const { id } = assertOk(await worker.putSegment({ endAt: null }));
+  await worker.deleteSegment(id);
+  assertError(await worker.putSegment({ id, stop: true }), 409, 'timer_discarded');
+  assertRows(await selectRows('time_segments'), [{ deleted: true }]);
+  assertRows(await selectRows('review_queue'), [{ record_id: id }]);
+});
+
 test('a deleted segment is not restored over its replacement', async ({ worker }) => {
   const segment = assertOk(await worker.putSegment());
   await worker.deleteSegment(segment.id);

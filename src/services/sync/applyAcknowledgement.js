@@ -25,7 +25,7 @@ function getTimerFlags(context, item, reason) {
   if (ORDER_STATE_REASONS.includes(reason)) {
     return { isRunning: true, isHidden: true };
   }
-  // A timer that has only just started has nothing to lose, and gives way to the server's state.
+  // A timer under a minute counts as 0:00, so the server's state replaces it.
   const hasWaitingStop = context.records.outbox.some((other) => isSameRecord(other, item));
   return { isRunning: hasWaitingStop || context.now - item.payload.startAt >= MINUTE_MS };
 }

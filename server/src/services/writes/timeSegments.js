@@ -59,6 +59,10 @@ async function putSegment(context) {
     assertIsAuthor(caller, stored.userId);
     assertSameOrder(stored, write);
   }
+  // The stop comes from a phone that missed the deletion, so the office decides on these hours.
+  if (stored?.deleted && write.stop) {
+    throw new ApiError('timer_discarded');
+  }
   const current = stored?.deleted ? undefined : stored;
   const segment = applySegmentWrite(current, write);
   const result = { record: serializeSegment(segment, caller.userId), lateReason };
