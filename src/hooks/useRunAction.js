@@ -26,6 +26,9 @@ export default function useRunAction() {
         const result = (await promise) ?? {};
         if (result.reason && !isReasonShownInline) {
           showToast(result);
+        } else {
+          // The error of an earlier attempt no longer holds.
+          Toast.hide();
         }
         return { ...result, isDone: !result.reason && !result.question };
       } catch (error) {

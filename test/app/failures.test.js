@@ -81,6 +81,12 @@ describe('a database that does not write', () => {
     expect(phone.api.segments.size).toBe(0);
   });
 
+  test('removes its message once a tap is saved', async () => {
+    await tapWhileReadOnly(await openOrder(), t('segmentTypes.work'));
+    await tapControl(t('segmentTypes.work'));
+    expect(screen.queryByText(t('reasons.storage_error'))).toBeNull();
+  });
+
   test('leaves the timer running after Stop', async () => {
     const phone = await openOrder();
     await tapControl(t('segmentTypes.work'));

@@ -38,5 +38,5 @@ export default function ToastHost({ theme }) {
 }
 
 const styles = StyleSheet.create({
-  toast: { marginHorizontal: TOUCH_SIZE.minimum + SPACING.xs },
+  toast: { marginLeft: TOUCH_SIZE.minimum + SPACING.xs, marginRight: 2 * TOUCH_SIZE.minimum },
 });
