@@ -1,10 +1,11 @@
 import { PAYMENT_METHODS } from '@sifon/rules';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PAYMENT_METHOD_ICONS } from '../../core/icons.js';
 import TwoColumns from '../atoms/TwoColumns.jsx';
 import Tile from './Tile.jsx';
 
-export default function PaymentMethodTiles({ selectedMethod, onSelect }) {
+function PaymentMethodTiles({ selectedMethod, onSelect }) {
   const { t } = useTranslation();
   return (
     <TwoColumns role="radiogroup" aria-label={t('payment.method')}>
@@ -22,3 +23,5 @@ export default function PaymentMethodTiles({ selectedMethod, onSelect }) {
     </TwoColumns>
   );
 }
+
+export default memo(PaymentMethodTiles);

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
@@ -6,7 +7,7 @@ import { SPACING } from '../../core/theme.js';
 import IconButton from '../atoms/IconButton.jsx';
 import Text from '../atoms/Text.jsx';
 
-export default function Toolbar({ title, subtitle, actions, onBack, children }) {
+function Toolbar({ title, subtitle, actions, onBack, children }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
@@ -31,6 +32,8 @@ export default function Toolbar({ title, subtitle, actions, onBack, children }) 
     </View>
   );
 }
+
+export default memo(Toolbar);
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', minHeight: 68, padding: SPACING.xs },

@@ -2,10 +2,12 @@ import { Mutex } from 'async-mutex';
 import MIGRATIONS from './migrations.js';
 
 // A commit is one append and one fsync. With the exclusive lock, WAL needs no shared memory.
+// The log is kept short, because every start after a kill reads all of it.
 const CONNECTION_PRAGMAS = `
   PRAGMA locking_mode = EXCLUSIVE;
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = FULL;
+  PRAGMA wal_autocheckpoint = 100;
 `;
 
 /** One SQLite connection behind one queue: overlapping transactions would corrupt each other. */

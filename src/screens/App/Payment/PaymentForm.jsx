@@ -1,5 +1,6 @@
 import { parseAmount } from '@sifon/rules';
 import { useFormik } from 'formik';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import Button from '../../../components/atoms/Button.jsx';
@@ -46,6 +47,8 @@ export default function PaymentForm({ order, initialPayment, isForReview }) {
         }),
       ),
   });
+  const { setFieldValue } = form;
+  const selectMethod = useCallback((method) => setFieldValue('method', method), [setFieldValue]);
   const getFieldError = useFieldError(form);
   const leaveGuard = useLeaveGuard(form.dirty);
 
@@ -74,10 +77,7 @@ export default function PaymentForm({ order, initialPayment, isForReview }) {
         errorText={getFieldError('amount')}
         onChangeText={form.handleChange('amount')}
       />
-      <PaymentMethodTiles
-        selectedMethod={form.values.method}
-        onSelect={form.handleChange('method')}
-      />
+      <PaymentMethodTiles selectedMethod={form.values.method} onSelect={selectMethod} />
       <ErrorText message={getFieldError('method')} />
       <TextField
         multiline

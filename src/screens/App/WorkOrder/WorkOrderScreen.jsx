@@ -52,7 +52,7 @@ export default function WorkOrderScreen({ order, navigation }) {
         <Callout tone="primary" message={t('order.notScheduled')} />
       )}
       <CustomerSection order={order} onRoute={contact.openRoute} onCall={contact.callCustomer} />
-      <JobSection order={order} />
+      <JobSection description={order.description} siteNotes={order.siteNotes} />
       <RowList>
         <LinkRow
           icon="history"
