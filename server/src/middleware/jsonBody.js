@@ -26,6 +26,13 @@ function sanitizeJson(value, depth = 0) {
 }
 
 function sanitizeBody(request, response, next) {
+  // The parser skips the body of a client that has disconnected. Judging that write as empty would
+  // store the wrong response for its retry. `request.is` returns null only without a body.
+  if (request.body === undefined && request.is('json') !== null) {
+    throw new ApiError('unavailable', {
+      message: 'The connection closed before the body was read.',
+    });
+  }
   if (Array.isArray(request.body)) {
     throw new ApiError('malformed', { message: 'The body must be a JSON object.' });
   }
