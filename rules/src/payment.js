@@ -50,3 +50,7 @@ export function parseAmount(text) {
   const amountCents = Number(euros.replace(/\D/g, '') + cents.padEnd(2, '0'));
   return validateAmount(amountCents) ?? { amountCents };
 }
+
+/** True if `payment` exists and its author is not `userId`. */
+export const isColleaguePayment = (payment, userId) =>
+  Boolean(payment) && payment.recordedBy !== userId;

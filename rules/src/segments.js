@@ -75,3 +75,7 @@ export function applySegmentWrite(stored, write) {
   const editedAt = isEdit(stored, write) ? write.changedAt : stored.editedAt;
   return { ...stored, type, startAt, endAt, source, editedAt };
 }
+
+/** True if `write` stops the timer `stored`. No state of the order refuses such a write. */
+export const isStopWrite = (stored, write) =>
+  Boolean(stored) && (Boolean(write.stop) || (isOpen(stored) && !isOpen(write)));

@@ -163,7 +163,7 @@ export default class InMemoryApi {
   #putSegment(user, write) {
     const stored = this.segments.get(write.id);
     const segment = { ...rules.applySegmentWrite(stored, write), userId: user.id };
-    const isStop = stored && (write.stop || (rules.isOpen(stored) && !rules.isOpen(segment)));
+    const isStop = rules.isStopWrite(stored, write);
     return this.#writeToOrder(user, write.workOrderId, isStop, () => {
       throwIfReason(stored && stored.userId !== user.id && 'not_author');
       const ownSegments = this.#listSegments(({ userId }) => userId === user.id);

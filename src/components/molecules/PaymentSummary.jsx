@@ -1,3 +1,4 @@
+import { isColleaguePayment } from '@sifon/rules';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { formatAmount } from '../../helpers/format.js';
@@ -18,7 +19,7 @@ export default function PaymentSummary({ payment, userId }) {
         <Text color="muted">{t(`paymentMethods.${payment.method}`)}</Text>
       </View>
       {Boolean(payment.note) && <Text color="muted">{payment.note}</Text>}
-      {payment.recordedBy !== userId && (
+      {isColleaguePayment(payment, userId) && (
         <Text variant="caption" color="muted">
           {t('payment.recordedBy', { userName: payment.recordedByName })}
         </Text>

@@ -1,4 +1,11 @@
-import { applyWrite, canAppendRemark, isFinished, planStop, validateAmount } from '@sifon/rules';
+import {
+  applyWrite,
+  canAppendRemark,
+  isColleaguePayment,
+  isFinished,
+  planStop,
+  validateAmount,
+} from '@sifon/rules';
 import checkFinish from './finishCheck.js';
 import { enqueueWrites, getTimesheet, toOutboxWrite } from './outbox.js';
 
@@ -16,7 +23,7 @@ function planPayment(context, { orderId, amountCents, method, note, isForReview 
   if (!isForReview && isFinished(order)) {
     return { reason: 'order_finished' };
   }
-  if (!isForReview && order.payment && !ownPayment) {
+  if (!isForReview && isColleaguePayment(order.payment, user.id)) {
     return { reason: 'payment_exists' };
   }
   const payload = { workOrderId: orderId, amountCents, method, note: note?.trim() || null };

@@ -1,6 +1,7 @@
 import {
   applySegmentWrite,
   isOpen,
+  isStopWrite,
   SERVER_CLOCK_TOLERANCE_MS,
   validateSegment,
 } from '@sifon/rules';
@@ -70,8 +71,7 @@ async function putSegment(context) {
     return result;
   }
 
-  const isStop = current && (write.stop || (isOpen(current) && !isOpen(segment)));
-  if (isClosed && !isStop) {
+  if (isClosed && !isStopWrite(current, write)) {
     throw new ApiError('order_finished');
   }
   throwIfViolated(validateSegment(segment, affectedSegments, now + SERVER_CLOCK_TOLERANCE_MS));

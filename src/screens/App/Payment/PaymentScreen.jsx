@@ -1,4 +1,4 @@
-import { isFinished } from '@sifon/rules';
+import { isColleaguePayment, isFinished } from '@sifon/rules';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Callout from '../../../components/molecules/Callout.jsx';
@@ -11,8 +11,7 @@ export default function PaymentScreen({ order, route }) {
   const { t } = useTranslation();
   const { user } = useSession();
   const { payment } = order;
-  const isColleaguePayment = Boolean(payment) && payment.recordedBy !== user.id;
-  const isReadOnly = isColleaguePayment || isFinished(order);
+  const isReadOnly = isColleaguePayment(payment, user.id) || isFinished(order);
   // A form that is open stays open, or money that was just collected would go unrecorded.
   const [hasForm] = useState(!isReadOnly);
 

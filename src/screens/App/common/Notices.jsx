@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { isColleaguePayment } from '@sifon/rules';
 import { useEffect, useRef } from 'react';
 import NoticeCard from '../../../components/organisms/NoticeCard.jsx';
 import { useSession } from '../../../context/SessionContext.js';
@@ -19,7 +20,7 @@ function Notice({ notice }) {
   const openEditor = useOpenEditor(orderId);
   const blockingUserNames = useBlockingUserNames(notice);
 
-  const hasColleaguePayment = order?.payment && order.payment.recordedBy !== user.id;
+  const hasColleaguePayment = isColleaguePayment(order?.payment, user.id);
   const canCorrect = order?.isEditable && !(notice.entity === 'payment' && hasColleaguePayment);
   const corrections = {
     time_segment: () => openEditor(notices.getSegmentToCorrect(notice)),
